@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+import { MAX_TOPIC_NAME_LENGTH } from '@/constants/limits';
+
+import { idSchema, positionSchema } from './primitives';
+
+export const topicSchema = z.object({
+  id: idSchema,
+  name: z.string().trim().min(1).max(MAX_TOPIC_NAME_LENGTH),
+  position: positionSchema,
+});
+
+export const saveTopicSchema = z.object({ saveId: idSchema, topicId: idSchema });
+
+export type Topic = z.infer<typeof topicSchema>;
+export type SaveTopic = z.infer<typeof saveTopicSchema>;
