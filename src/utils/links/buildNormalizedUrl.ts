@@ -1,0 +1,49 @@
+import { filterQuery } from './filterQuery';
+import { getBareHost } from './getBareHost';
+import { isTrackingParameter } from './isTrackingParameter';
+import type { ProviderMatch } from './providers/matchProvider';
+
+/** Matches `%d0` and `%2F`. */
+const ESCAPE_PATTERN = /%[\da-f]{2}/gi;
+
+/** Matches a character such as `a`, `~` or `(`, which means the same escaped and unescaped. */
+const UNRESERVED_CHARACTER_PATTERN = /[\w.~!'()*-]/;
+
+/** Matches `#step-2`; rejects the client-side routes `#/lesson/1`, `#gid=4` and `#12`. */
+const ANCHOR_PATTERN = /^#[a-z%_][\w%.:()-]*$/i;
+
+const TEXT_FRAGMENT_DELIMITER = ':~:';
+
+function normalizeEscapes(text: string): string {
+  return text.replace(ESCAPE_PATTERN, escape => {
+    const character = String.fromCharCode(parseInt(escape.slice(1), 16));
+    return UNRESERVED_CHARACTER_PATTERN.test(character) ? character : escape.toUpperCase();
+  });
+}
+
+/** Returns the fragment of `url` when it can select a page, and not only a position in one. */
+function getRouteFragment(url: URL, isKept: (name: string) => boolean): string {
+  const [fragment = ''] = url.hash.split(TEXT_FRAGMENT_DELIMITER);
+  const [parameterName] = fragment.slice(1).split('=');
+  if (!parameterName || !isKept(parameterName)) return '';
+
+  // A single-page app at the root path can route by a bare name, as in `/#scales`.
+  return url.pathname !== '/' && ANCHOR_PATTERN.test(fragment) ? '' : fragment;
+}
+
+/** Returns the duplicate key of `url`, which is itself an https URL. */
+export function buildNormalizedUrl(url: URL, match: ProviderMatch | null): string {
+  if (match?.canonicalUrl) return match.canonicalUrl;
+
+  const isKept = (name: string): boolean =>
+    !isTrackingParameter(name) &&
+    !match?.provider.trackingParameters?.includes(name) &&
+    !match?.provider.timeParameters?.includes(name);
+
+  const host = match?.canonicalHost ?? getBareHost(url);
+  const port = url.port && `:${url.port}`;
+  const path = url.pathname.endsWith('/') ? url.pathname.slice(0, -1) : url.pathname;
+  const query = filterQuery(url, isKept).map(normalizeEscapes).sort().join('&');
+  const search = query && `?${query}`;
+  return `https://${host}${port}${normalizeEscapes(path)}${search}${getRouteFragment(url, isKept)}`;
+}

@@ -1,0 +1,126 @@
+import type { Provider } from './Provider';
+
+export const SOCIAL_PROVIDERS: readonly Provider[] = [
+  {
+    name: 'Instagram',
+    hosts: ['instagram.com', 'instagr.am'],
+    sourceKind: 'instagram',
+    appScheme: 'instagram',
+    trackingParameters: ['hl'],
+    routes: [
+      { patterns: ['/share/reel/:id'], contentType: 'video' },
+      {
+        patterns: ['/share/p/:id', '/share/:id', '/stories/highlights/:id', '/stories/:handle/*'],
+        contentType: 'post',
+      },
+      { patterns: ['/reels/audio/*', '/reels', '/explore/*'], contentType: 'web' },
+      {
+        patterns: ['/reel/:id/*', '/reels/:id', '/tv/:id', '/:handle/reel/:id'],
+        contentType: 'video',
+        canonicalUrl: 'https://www.instagram.com/p/:id',
+      },
+      {
+        patterns: ['/p/:id/*', '/:handle/p/:id'],
+        contentType: 'post',
+        canonicalUrl: 'https://www.instagram.com/p/:id',
+      },
+      { patterns: ['/:handle'], contentType: 'web' },
+    ],
+  },
+  {
+    name: 'X',
+    hosts: ['x.com', 'twitter.com', 'fxtwitter.com', 'vxtwitter.com', 'fixupx.com'],
+    appScheme: 'twitter',
+    trackingParameters: ['s', 't', 'lang'],
+    routes: [
+      {
+        patterns: ['/i/status/:id', '/i/web/status/:id', '/:handle/status/:id/*'],
+        contentType: 'post',
+        canonicalUrl: 'https://x.com/i/status/:id',
+      },
+      { patterns: ['/search', '/home', '/explore', '/:handle'], contentType: 'web' },
+    ],
+  },
+  {
+    name: 'Threads',
+    hosts: ['threads.com', 'threads.net'],
+    trackingParameters: ['xmt', 'slof', 'hl'],
+    routes: [
+      {
+        patterns: ['/@:handle/post/:id/*', '/t/:id'],
+        contentType: 'post',
+        canonicalUrl: 'https://www.threads.com/t/:id',
+      },
+      { patterns: ['/@:handle/*'], contentType: 'web' },
+    ],
+  },
+  {
+    name: 'Bluesky',
+    hosts: ['bsky.app'],
+    routes: [
+      { patterns: ['/profile/:handle/post/:id'], contentType: 'post' },
+      { patterns: ['/profile/:handle/*'], contentType: 'web' },
+    ],
+  },
+  {
+    name: 'Facebook',
+    hosts: ['facebook.com', 'web.facebook.com', 'mbasic.facebook.com', 'fb.com'],
+    appScheme: 'fb',
+    trackingParameters: ['ref', 'rdid', 'share_url', 'sfnsn', '_rdr', '__tn__'],
+    routes: [
+      {
+        patterns: ['/watch', '/reel/:v'],
+        contentType: 'video',
+        canonicalUrl: 'https://www.facebook.com/watch?v=:v',
+      },
+      {
+        patterns: ['/share/v/:id', '/share/r/:id', '/:handle/videos/*', 'fb.watch/:id'],
+        contentType: 'video',
+      },
+      {
+        patterns: [
+          '/share/*',
+          '/groups/:group/posts/:id',
+          '/groups/:group/permalink/:id',
+          '/:handle/posts/*',
+          '/permalink.php',
+          '/story.php',
+          '/photo.php',
+          '/photo',
+        ],
+        contentType: 'post',
+      },
+    ],
+  },
+  {
+    name: 'Pinterest',
+    hosts: [
+      'pinterest.com',
+      '*.pinterest.com',
+      'pinterest.co.uk',
+      'pinterest.ca',
+      'pinterest.de',
+      'pinterest.es',
+      'pinterest.fr',
+    ],
+    appScheme: 'pinterest',
+    routes: [
+      {
+        patterns: ['/pin/:id', '/pin/:id/sent'],
+        contentType: 'post',
+        canonicalUrl: 'https://www.pinterest.com/pin/:id',
+      },
+      { patterns: ['pin.it/:id'], contentType: 'post' },
+    ],
+  },
+  {
+    name: 'LinkedIn',
+    hosts: ['linkedin.com', '*.linkedin.com'],
+    trackingParameters: ['trk', 'trackingId', 'rcm', 'lipi'],
+    routes: [
+      { patterns: ['/posts/:id', '/feed/update/:id'], contentType: 'post' },
+      { patterns: ['/pulse/:slug'], contentType: 'article' },
+      { patterns: ['/learning/:slug/*'], contentType: 'video' },
+    ],
+  },
+];
