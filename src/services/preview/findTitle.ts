@@ -6,6 +6,9 @@ import { createSiteNameMatcher, TITLE_SEPARATOR_PATTERN } from './siteNames';
 /** Matches `TikTok - Make Your Day`, the title of a page that a provider serves without its item. */
 const SLOGAN_PATTERN = /^(TikTok|Reddit|Spotify)(?: [-–]|:) /;
 
+/** Matches a title that is only an address, such as `https://example.com/a`. */
+const URL_TITLE_PATTERN = /^https?:\/\/\S+$/;
+
 function removeSiteSuffix(title: string, isSiteName: (text: string) => boolean): string {
   for (const separator of title.matchAll(TITLE_SEPARATOR_PATTERN)) {
     const suffix = title.slice(separator.index + separator[0].length);
@@ -29,7 +32,11 @@ export function findTitle(page: PageData, url: URL): string | null {
 
   for (const candidate of candidates) {
     const title = cleanPageText(candidate);
-    if (title && !isSiteName(SLOGAN_PATTERN.exec(title)?.[1] ?? title)) {
+    if (
+      title &&
+      !URL_TITLE_PATTERN.test(title) &&
+      !isSiteName(SLOGAN_PATTERN.exec(title)?.[1] ?? title)
+    ) {
       return removeSiteSuffix(title, isSiteName);
     }
   }

@@ -90,6 +90,7 @@ const ERROR_TITLES = [
   'Bad request',
   'Bad gateway',
   'Service unavailable',
+  'Service temporarily unavailable',
   'Internal server error',
   'Unsupported browser',
   'Update your browser',

@@ -31,6 +31,9 @@ function hasAllFields(page: PageData, url: URL): boolean {
   const title = getPageText(page, 'og:title');
   if (!title || !page.values.has('og:image')) return false;
 
+  const providerFields = readProviderFields(page, matchProvider(url));
+  if (providerFields.title && providerFields.creator) return true;
+
   const isSiteName = createSiteNameMatcher(page, url);
   return !isSiteName(title) && findAuthor(page, url) !== null;
 }

@@ -1,5 +1,6 @@
 import { filterQuery } from './filterQuery';
 import { getBareHost } from './getBareHost';
+import { getParameterName } from './getParameterName';
 import { isTrackingParameter } from './isTrackingParameter';
 import type { ProviderMatch } from './providers/matchProvider';
 
@@ -21,10 +22,18 @@ function normalizeEscapes(text: string): string {
   });
 }
 
+/** Ignores values, because the order of a repeated parameter can be significant. */
+function compareParameterNames(firstSegment: string, secondSegment: string): number {
+  const firstName = getParameterName(firstSegment);
+  const secondName = getParameterName(secondSegment);
+  if (firstName === secondName) return 0;
+  return firstName < secondName ? -1 : 1;
+}
+
 /** Returns the fragment of `url` when it can select a page, and not only a position in one. */
 function getRouteFragment(url: URL, isKept: (name: string) => boolean): string {
   const [fragment = ''] = url.hash.split(TEXT_FRAGMENT_DELIMITER);
-  const [parameterName] = fragment.slice(1).split('=');
+  const parameterName = getParameterName(fragment.slice(1));
   if (!parameterName || !isKept(parameterName)) return '';
 
   // A single-page app at the root path can route by a bare name, as in `/#scales`.
@@ -43,7 +52,10 @@ export function buildNormalizedUrl(url: URL, match: ProviderMatch | null): strin
   const host = match?.canonicalHost ?? getBareHost(url);
   const port = url.port && `:${url.port}`;
   const path = url.pathname.endsWith('/') ? url.pathname.slice(0, -1) : url.pathname;
-  const query = filterQuery(url, isKept).map(normalizeEscapes).sort().join('&');
+  const query = filterQuery(url, isKept)
+    .map(normalizeEscapes)
+    .sort(compareParameterNames)
+    .join('&');
   const search = query && `?${query}`;
   return `https://${host}${port}${normalizeEscapes(path)}${search}${getRouteFragment(url, isKept)}`;
 }

@@ -4,8 +4,9 @@ import { find } from 'linkifyjs';
 const DELIMITER_PATTERN =
   /[<>"`«»“”„…\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc、。「」『』【】《》！（），：；？\u2600-\u27bf]|[\ud83c-\ud83e][\udc00-\udfff]|\*\*|[,;|](?=https?:\/\/)/g;
 
-/** Matches `spotify:episode:4rOoJ6Egrf8K2IrywzwOMk`. */
-const SPOTIFY_URI_PATTERN = /\bspotify:(episode|show|track|album|artist|playlist):([\da-zA-Z]+)/g;
+/** Matches `spotify:episode:4rOoJ6Egrf8K2IrywzwOMk`, except as a part of another URL. */
+const SPOTIFY_URI_PATTERN =
+  /(?<![\w/=#?&])spotify:(episode|show|track|album|artist|playlist):([\da-zA-Z]+)/g;
 
 /** Matches the `HTTPS://` of `HTTPS://example.com`. */
 const HTTP_SCHEME_PATTERN = /^https?:\/\//i;
@@ -48,11 +49,9 @@ function findSpotifySpans(text: string): UrlSpan[] {
 
 /** Returns the http(s) links of `text` in order, without validating them. */
 export function findUrlSpans(text: string): UrlSpan[] {
-  const webSpans = findWebSpans(text);
-  const spotifySpans = findSpotifySpans(text).filter(
-    ({ start }) => !webSpans.some(webSpan => webSpan.start <= start && start < webSpan.end)
+  const spans = [...findWebSpans(text), ...findSpotifySpans(text)].sort(
+    (first, second) => first.start - second.start
   );
-  const spans = [...webSpans, ...spotifySpans].sort((first, second) => first.start - second.start);
 
   // Beside another link, a capitalised domain is part of the title: "Intro to Socket.IO https://…".
   const explicitSpans = spans.filter(

@@ -10,7 +10,7 @@ export function getDisplayHost(url: string): string {
 
   const host = getBareHost(parsedUrl);
   try {
-    return toUnicode(host);
+    return toUnicode(host) || host;
   } catch {
     // Expo's URL accepts an `xn--` label that is not valid Punycode.
     return host;

@@ -10,7 +10,7 @@ const BOILERPLATE_PATTERN =
   /^(?:check (?:this|it) out|(?:check out|look at|watch) this(?: \w+)?)(?:[:!.] ?|$)| via @\w+$/gi;
 
 /** Matches the separators at either end of `– Best dal: (`. */
-const EDGE_SEPARATOR_PATTERN = /^[\s\-–—|:;,.·•>)\]*]+|[\s\-–—|:;,·•<([*]+$/g;
+const EDGE_SEPARATOR_PATTERN = /^(?:[\s\-–—|:;,·•>)\]*]|\.(?!\w))+|[\s\-–—|:;,·•<([*]+$/g;
 
 /** Matches `"Best dal"` and `[Best dal]`, and captures the enclosed text. */
 const ENCLOSED_TEXT_PATTERN = /^["“„«[]([^"“”«»[\]]*)["”“»\]]$/;

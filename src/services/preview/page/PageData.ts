@@ -15,5 +15,6 @@ export interface PageData {
   scripts: string[];
   formActions: string[];
   hasPasswordField: boolean;
-  visibleTextLength: number;
+  /** The visible text of a short page; null once it exceeds MAX_SHORT_TEXT_LENGTH. */
+  shortText: string | null;
 }

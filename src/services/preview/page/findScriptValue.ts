@@ -7,15 +7,14 @@ const JSON_STRING_PATTERN = /^"(?:[^"\\]|\\.)*"/;
 const MAX_VALUE_LENGTH = 20_000;
 
 /**
- * Returns the first string field `fieldName` from the object `objectName` onwards, in the state
+ * Returns the first string field `fieldName` that follows `objectMarker`, in the state
  * that a page embeds in a script. That state can be a megabyte, so only the field is parsed.
  */
 export function findScriptValue(
   page: PageData,
-  objectName: string,
+  objectMarker: string,
   fieldName: string
 ): string | null {
-  const objectMarker = `"${objectName}":{"`;
   const fieldMarker = `"${fieldName}":"`;
   const script = page.scripts.find(source => source.includes(objectMarker)) ?? '';
   const fieldIndex = script.indexOf(fieldMarker, script.indexOf(objectMarker));

@@ -4,7 +4,7 @@ export type JsonLdNode = Partial<Record<string, unknown>>;
 
 /** Matches the type of a page's main item, such as `NewsArticle`; rejects `WebSite`. */
 const WORK_TYPE_PATTERN =
-  /Article|Posting|Recipe|HowTo|Episode|Podcast|Music(?:Album|Recording)|Question|Course|Book|Movie/;
+  /Article|Posting|Recipe|HowTo|Episode|Podcast|Music|Question|Course|Book|Movie/;
 
 /** Matches `VideoObject` and `ItemPage`, which describe the page only when it has no work. */
 const SECONDARY_TYPE_PATTERN = /(?:Video|Audio)Object|Page\b|CreativeWork/;

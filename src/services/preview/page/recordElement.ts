@@ -1,11 +1,21 @@
 import type { Attributes, PageData } from './PageData';
 
+/** Consent, login and challenge pages have less text than this. */
+const MAX_SHORT_TEXT_LENGTH = 1_500;
+
 /** Stores `value` under `key`, unless it is blank or `page` already has that key. */
 export function recordValue(page: PageData, key?: string, value?: string): void {
   if (!key || !value?.trim()) return;
 
   const lowerCaseKey = key.toLowerCase();
   if (!page.values.has(lowerCaseKey)) page.values.set(lowerCaseKey, value);
+}
+
+export function recordText(page: PageData, text: string): void {
+  if (page.shortText === null || text.trim() === '') return;
+
+  const shortText = `${page.shortText} ${text.trim()}`;
+  page.shortText = shortText.length <= MAX_SHORT_TEXT_LENGTH ? shortText : null;
 }
 
 /** Stores in `page` what the attributes of one element declare. */

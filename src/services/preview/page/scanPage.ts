@@ -3,7 +3,7 @@ import { Parser } from 'htmlparser2';
 import { createMicrodataReader } from './createMicrodataReader';
 import { parseJsonLd } from './jsonLd';
 import type { Attributes, PageData } from './PageData';
-import { recordElement, recordValue } from './recordElement';
+import { recordElement, recordText, recordValue } from './recordElement';
 
 const RAW_TEXT_TAG_NAMES = new Set(['script', 'style', 'title']);
 
@@ -21,7 +21,7 @@ export function scanPage(html: string, isComplete: (page: PageData) => boolean):
     scripts: [],
     formActions: [],
     hasPasswordField: false,
-    visibleTextLength: 0,
+    shortText: '',
   };
   let depth = 0;
   let svgDepth = 0;
@@ -69,7 +69,7 @@ export function scanPage(html: string, isComplete: (page: PageData) => boolean):
         if (rawTextElement) {
           rawTextElement.text += text;
         } else {
-          page.visibleTextLength += text.trim().length;
+          recordText(page, text);
           microdataReader.addText(text);
         }
       },

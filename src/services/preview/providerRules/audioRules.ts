@@ -14,14 +14,27 @@ const SPOTIFY_ARTIST_PATTERN = /^.+? (?:by|von|de|par|di|van|від) (.+)$/;
 /** Matches `Bread Talk · Episode` and `Podcast · Mia Bakes · …`; captures the show or publisher. */
 const SPOTIFY_PODCAST_PATTERN = /^(?:Podcast · )?([^·]{1,100}) · /;
 
+/** Matches ` by Jam Room | Listen online` after the item's title; captures the artist. */
+const SOUNDCLOUD_CREDIT_PATTERN = / by (.+?)(?: \| |$)/;
+
+/** Returns the document title without the item's own title. */
+function getTitleRemainder(page: PageData): string {
+  return (
+    getPageText(page, 'document:title')?.replace(getPageText(page, 'og:title') ?? '', '') ?? ''
+  );
+}
+
+export function readSoundCloudTrack(page: PageData): ProviderFields {
+  return { creator: SOUNDCLOUD_CREDIT_PATTERN.exec(getTitleRemainder(page))?.[1] };
+}
+
 export function readSpotifyItem(page: PageData, { route }: ProviderMatch): ProviderFields {
-  const title = getPageText(page, 'og:title') ?? '';
-  const documentTitle = getPageText(page, 'document:title') ?? '';
-  const credit = SPOTIFY_CREDIT_PATTERN.exec(documentTitle.replace(title, ''))?.[1];
+  const credit = SPOTIFY_CREDIT_PATTERN.exec(getTitleRemainder(page))?.[1];
 
   if (route?.contentType === 'podcast') {
     const description = getPageText(page, 'og:description') ?? '';
-    return { creator: credit ?? SPOTIFY_PODCAST_PATTERN.exec(description)?.[1] };
+    const [publisher] = listItemValues(page.jsonLdNodes, ['publisher']);
+    return { creator: credit ?? SPOTIFY_PODCAST_PATTERN.exec(description)?.[1] ?? publisher };
   }
   return {
     creator:

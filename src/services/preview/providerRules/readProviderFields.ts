@@ -1,7 +1,8 @@
 import type { ProviderMatch } from '@/utils/links/providers/matchProvider';
 
-import { readApplePodcast, readSpotifyItem } from './audioRules';
+import { readApplePodcast, readSoundCloudTrack, readSpotifyItem } from './audioRules';
 import type { ProviderFields, ProviderRule } from './ProviderRule';
+import { readWikipediaArticle } from './readWikipediaArticle';
 import { readMicroblogPost, readQuotedPost, readRedditPost } from './socialRules';
 import { readDailymotionVideo, readTikTokPage, readYouTubeVideo } from './videoRules';
 import type { PageData } from '../page/PageData';
@@ -12,11 +13,11 @@ const RULES_BY_PROVIDER_NAME: Partial<Record<string, ProviderRule>> = {
   Dailymotion: readDailymotionVideo,
   Instagram: readQuotedPost,
   Reddit: readRedditPost,
+  SoundCloud: readSoundCloudTrack,
   Spotify: readSpotifyItem,
   Threads: readMicroblogPost,
   TikTok: readTikTokPage,
-  // Its JSON-LD author is "Contributors to Wikimedia projects" on every article.
-  Wikipedia: (_page, { provider }) => ({ creator: provider.name }),
+  Wikipedia: readWikipediaArticle,
   X: readMicroblogPost,
   YouTube: readYouTubeVideo,
 };

@@ -35,7 +35,7 @@ export const AUDIO_PROVIDERS: readonly Provider[] = [
         canonicalUrl: 'https://open.spotify.com/show/:id',
       },
       {
-        patterns: ['/intl-:locale/:type/:id', '/embed/:type/:id'],
+        patterns: ['/:type/:id', '/intl-:locale/:type/:id', '/embed/:type/:id'],
         contentType: 'web',
         canonicalUrl: 'https://open.spotify.com/:type/:id',
       },

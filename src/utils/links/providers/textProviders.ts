@@ -10,6 +10,7 @@ export const TEXT_PROVIDERS: readonly Provider[] = [
     routes: [
       {
         patterns: [
+          '/r/:subreddit/comments/:id/comment/:comment',
           '/r/:subreddit/comments/:id/:slug/:comment',
           '/user/:user/comments/:id/:slug/:comment',
           '/comments/:id/:slug/:comment',
