@@ -9,6 +9,8 @@ const ES_MODULE_PACKAGES = [
   'entities',
   'htmlparser2',
   'nativewind',
+  'p-limit',
+  'yocto-queue',
 ].join('|');
 
 function createProject(platform, overrides) {

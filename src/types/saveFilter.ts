@@ -26,3 +26,8 @@ export const DEFAULT_SAVE_FILTER: SaveFilter = {
 export const SORT_ORDERS = ['newest', 'oldest'] as const;
 
 export type SortOrder = (typeof SORT_ORDERS)[number];
+
+/** The parts of a filter that offer a choice of values. */
+export const FILTER_CRITERIA = ['source', 'type', 'purpose', 'status'] as const;
+
+export type FilterCriterion = (typeof FILTER_CRITERIA)[number];

@@ -1,0 +1,45 @@
+/** Matches any character outside ASCII, for example `é`. */
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+
+/** Matches combining accents, the soft hyphen and the emoji variation selector. */
+const IGNORED_MARK_PATTERN = /[\u0300-\u036f]|\u00ad|\ufe0f/g;
+
+/** Matches the typographic forms of the apostrophe, as in `м’ясо` and `мʼясо`. */
+export const APOSTROPHE_PATTERN = /[‘’ʼ]/g;
+
+/** Matches the `м'` of `м'ясо`: in Ukrainian the apostrophe does not separate words. */
+const CYRILLIC_APOSTROPHE_PATTERN = /([\u0400-\u04ff])'/g;
+
+/** Letters that have no Unicode decomposition but that users type in a simpler form. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  œ: 'oe',
+  æ: 'ae',
+  ø: 'o',
+  ł: 'l',
+  ґ: 'г',
+  ς: 'σ',
+  '♯': '#',
+  '♭': 'b',
+};
+
+/** Matches each key of LETTER_REPLACEMENTS, for example `ß`. */
+const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
+
+/** Removes case and accents: `Bœuf à la Straße` becomes `boeuf a la strasse`. */
+export function foldText(text: string): string {
+  if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase();
+
+  return (
+    text
+      .normalize('NFKD')
+      .toLowerCase()
+      // й and ї are letters of their own in Ukrainian, not accented forms.
+      .replaceAll('и\u0306', 'й')
+      .replaceAll('і\u0308', 'ї')
+      .replace(IGNORED_MARK_PATTERN, '')
+      .replace(REPLACED_LETTER_PATTERN, letter => LETTER_REPLACEMENTS[letter] ?? letter)
+      .replace(APOSTROPHE_PATTERN, "'")
+      .replace(CYRILLIC_APOSTROPHE_PATTERN, '$1')
+  );
+}
