@@ -1,0 +1,10 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+export const Card = ({ className, ...viewProps }: ViewProps): ReactElement => (
+  <View
+    className={clsx('overflow-hidden rounded-card border border-border bg-surface', className)}
+    {...viewProps}
+  />
+);

@@ -1,0 +1,84 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_MARGIN } from '@/constants/theme';
+import { IsInSheetContext } from '@/context/IsInSheetContext';
+import { useSheetRegistration } from '@/hooks/app/useSheetRegistration';
+
+import {
+  InertSheetBackdrop,
+  SheetBackdrop,
+  SheetBackground,
+  SheetHandle,
+} from './SheetDecorations';
+
+const TALL_SNAP_POINTS = ['100%'];
+const EXIT_ANIMATION = FadeOut.duration(150);
+
+interface ModalSheetProps extends PropsWithChildren {
+  /** Called for a swipe down, a backdrop tap and Android's back button. It must unmount the sheet. */
+  onClose: () => void;
+  /** Fills the screen and leaves scrolling to `children`, for a virtualised list. */
+  isTall?: boolean;
+  /** False blocks the swipe, the backdrop and the back button, while work cannot be cancelled. */
+  isDismissible?: boolean;
+}
+
+/** A bottom sheet that is open for as long as it is mounted: `{isOpen && <ModalSheet />}`. */
+export const ModalSheet = ({
+  onClose,
+  isTall = false,
+  isDismissible = true,
+  children,
+}: ModalSheetProps): ReactElement => {
+  const insets = useSafeAreaInsets();
+  const { isTopSheet } = useSheetRegistration(isDismissible ? onClose : undefined);
+  const padding = { paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + 12 };
+
+  return (
+    <Portal>
+      <Animated.View
+        exiting={EXIT_ANIMATION}
+        style={StyleSheet.absoluteFill}
+        aria-hidden={!isTopSheet}
+        onAccessibilityEscape={isDismissible ? onClose : undefined}
+      >
+        <BottomSheet
+          // The default makes the whole sheet one element for VoiceOver.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          onClose={onClose}
+          enablePanDownToClose={isDismissible}
+          enableDynamicSizing={!isTall}
+          snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+          topInset={insets.top + SCREEN_MARGIN}
+          keyboardBehavior={isTall ? 'extend' : 'interactive'}
+          keyboardBlurBehavior="restore"
+          backdropComponent={isDismissible ? SheetBackdrop : InertSheetBackdrop}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+        >
+          <IsInSheetContext value>
+            {isTall ? (
+              <View className="flex-1" style={padding}>
+                {children}
+              </View>
+            ) : (
+              <BottomSheetScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={padding}
+              >
+                {children}
+              </BottomSheetScrollView>
+            )}
+          </IsInSheetContext>
+        </BottomSheet>
+      </Animated.View>
+    </Portal>
+  );
+};

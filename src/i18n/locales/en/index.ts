@@ -1,0 +1,12 @@
+export { default as capture } from './capture.json';
+export { default as common } from './common.json';
+export { default as detail } from './detail.json';
+export { default as edit } from './edit.json';
+export { default as filters } from './filters.json';
+export { default as formats } from './formats.json';
+export { default as history } from './history.json';
+export { default as saves } from './saves.json';
+export { default as settings } from './settings.json';
+export { default as topics } from './topics.json';
+export { default as tryLists } from './tryLists.json';
+export { default as vault } from './vault.json';
