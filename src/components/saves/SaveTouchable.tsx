@@ -1,0 +1,46 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Touchable } from '@/components/ui/Touchable';
+import type { SaveSummary } from '@/types/save';
+import { getDisplayCreator } from '@/utils/links/getDisplayCreator';
+import { getDisplayTitle } from '@/utils/links/getDisplayTitle';
+
+/** The props of both layouts of a save, SaveCard and SaveRow. */
+export interface SaveItemProps {
+  save: SaveSummary;
+  /** A control beside the pressable area, so that screen readers reach it separately. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+interface SaveTouchableProps extends PropsWithChildren, Omit<SaveItemProps, 'trailing'> {
+  className?: string;
+}
+
+export const SaveTouchable = ({
+  save,
+  onPress,
+  ...viewProps
+}: SaveTouchableProps): ReactElement => {
+  const { t } = useTranslation();
+  if (!onPress) return <View {...viewProps} />;
+
+  const details = [
+    t(`saves.sourceKind.${save.sourceKind}`),
+    getDisplayCreator(save),
+    save.purpose && t(`saves.purpose.${save.purpose}`),
+    save.momentCount > 0 && t('saves.momentCount', { count: save.momentCount }),
+    t(`saves.viewStatus.${save.viewStatus}`),
+  ];
+
+  return (
+    <Touchable
+      label={getDisplayTitle(save)}
+      accessibilityHint={details.filter(Boolean).join(', ')}
+      onPress={onPress}
+      {...viewProps}
+    />
+  );
+};

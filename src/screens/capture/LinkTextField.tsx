@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TextField } from '@/components/ui/TextField';
+import { getSharedTextErrorMessage } from '@/utils/forms/getSharedTextErrorMessage';
+
+import type { LinkField } from './useLinkField';
+
+interface LinkTextFieldProps {
+  linkField: LinkField;
+  onPasteSeveralLinks: (text: string) => void;
+}
+
+export const LinkTextField = ({
+  linkField,
+  onPasteSeveralLinks,
+}: LinkTextFieldProps): ReactElement => {
+  const { t } = useTranslation();
+  const { text, result, changeText, confirmText } = linkField;
+
+  const handleChange = (nextText: string): void => {
+    const pasted = changeText(nextText);
+    if (pasted?.kind === 'links' && pasted.links.length > 1) onPasteSeveralLinks(nextText);
+  };
+
+  return (
+    <TextField
+      icon="link-outline"
+      label={t('capture.link')}
+      placeholder={t('capture.linkPlaceholder')}
+      value={text}
+      errorMessage={
+        result?.kind === 'error' ? getSharedTextErrorMessage(t, result.reason) : undefined
+      }
+      autoFocus={result?.kind !== 'links'}
+      autoCapitalize="none"
+      autoCorrect={false}
+      keyboardType="url"
+      returnKeyType="done"
+      onChangeText={handleChange}
+      onBlur={() => text !== '' && confirmText()}
+      onClear={() => changeText('')}
+    />
+  );
+};

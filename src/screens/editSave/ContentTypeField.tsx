@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { CONTENT_TYPES } from '@/types/save';
+
+import type { EditSaveValues } from './editSaveForm';
+
+export const ContentTypeField = (): ReactElement => {
+  const { t } = useTranslation();
+  const { field } = useController<EditSaveValues, 'contentType'>({ name: 'contentType' });
+
+  return (
+    <ChipGroup>
+      {CONTENT_TYPES.map(contentType => (
+        <Chip
+          key={contentType}
+          label={t(`saves.contentType.${contentType}`)}
+          isSelected={contentType === field.value}
+          onPress={() => field.onChange(contentType)}
+        />
+      ))}
+    </ChipGroup>
+  );
+};
