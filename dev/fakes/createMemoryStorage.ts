@@ -1,0 +1,12 @@
+import type { KeyValueStorage } from '@/platform/PlatformAdapters';
+
+export function createMemoryStorage(): KeyValueStorage {
+  const valuesByKey = new Map<string, string>();
+
+  return {
+    getItem: async key => valuesByKey.get(key) ?? null,
+    async setItem(key, value) {
+      valuesByKey.set(key, value);
+    },
+  };
+}
