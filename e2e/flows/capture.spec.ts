@@ -1,0 +1,17 @@
+import { expect } from '@playwright/test';
+
+import { test } from '../support/appFixture';
+
+test('a pasted link is still in the vault after a reload', async ({ app, page }) => {
+  await page.evaluate(() =>
+    navigator.clipboard.writeText('https://example.com/kitchen/red-lentil-dal')
+  );
+  await app.pressControl('Paste link');
+  await app.fillField('Your title', 'Dal for Tuesday');
+  await app.pressControl('Save to vault');
+  await expect(app.getControl('Dal for Tuesday', 'heading')).toBeVisible();
+
+  await page.reload();
+
+  await expect(app.getControl('Dal for Tuesday')).toBeVisible();
+});

@@ -1,0 +1,25 @@
+import { render, screen, waitFor } from '@testing-library/react-native';
+
+import { App } from '@/App';
+import { FakeWebPage } from '@dev/fakes/FakeWebPage';
+
+import type { TestDevice } from './createTestDevice';
+
+/** Launches the whole app on `device`, and waits until its first screen has loaded. */
+export async function renderApp(device: TestDevice) {
+  render(<App adapters={{ ...device, WebPage: FakeWebPage }} />);
+  await waitFor(
+    () => {
+      expect(screen.getAllByRole('button')).not.toHaveLength(0);
+      expect(screen.queryAllByRole('progressbar')).toHaveLength(0);
+    },
+    // The first launch in a file also transforms the modules that React Native loads lazily.
+    { timeout: 50_000 }
+  );
+}
+
+/** Ends the running app's process and launches it again on `device`. */
+export function restartApp(device: TestDevice) {
+  screen.unmount();
+  return renderApp(device);
+}
