@@ -4,7 +4,7 @@ import type { SaveFilter, SortOrder } from '@/types/saveFilter';
 import type { SqlExecutor, SqlValue } from '@/types/sql';
 
 import { buildFilterCondition } from './buildFilterCondition';
-import { countRows, IN_JSON_ARRAY } from './rows';
+import { countRows, IN_JSON_ARRAY, selectValues } from './rows';
 
 /** The last save of the previous page. */
 export type PageCursor = Pick<SaveSummary, 'createdAt' | 'id'>;
@@ -77,4 +77,11 @@ export async function getSaveSummaries(
 export function countSaves(executor: SqlExecutor, filter: SaveFilter): Promise<number> {
   const condition = buildFilterCondition(filter);
   return countRows(executor, 'save', `WHERE ${condition.sql}`, condition.parameters);
+}
+
+/** Returns the id of every save that matches `filter`, newest first. */
+export function listSaveIds(executor: SqlExecutor, filter: SaveFilter): Promise<string[]> {
+  const condition = buildFilterCondition(filter);
+  const sql = `SELECT id AS value FROM save WHERE ${condition.sql} ORDER BY createdAt DESC, id DESC`;
+  return selectValues<string>(executor, sql, condition.parameters);
 }

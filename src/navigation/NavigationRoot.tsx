@@ -4,7 +4,9 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { ConfirmationSheet } from '@/components/app/ConfirmationSheet';
 import { SheetHost } from '@/components/app/SheetHost';
 import { Snackbar } from '@/components/app/Snackbar';
+import { PaywallSheet } from '@/components/paywall/PaywallSheet';
 import { useTheme } from '@/context/ThemeContext';
+import { useEntitlementSync } from '@/hooks/trial/useEntitlementSync';
 
 import { IncomingShareRouter } from './IncomingShareRouter';
 import { RootStack } from './RootStack';
@@ -25,12 +27,14 @@ function useNavigationTheme(): Theme {
 export const NavigationRoot = (): ReactElement => {
   const theme = useNavigationTheme();
   const [isReady, setIsReady] = useState(false);
+  useEntitlementSync();
 
   return (
     <NavigationContainer theme={theme} onReady={() => setIsReady(true)}>
       <SheetHost>
         <RootStack />
         <ConfirmationSheet />
+        <PaywallSheet />
         {isReady && <IncomingShareRouter />}
       </SheetHost>
       <Snackbar />

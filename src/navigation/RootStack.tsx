@@ -4,10 +4,27 @@ import {
 } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { useAppState } from '@/hooks/app/useAppState';
+import { BrowserScreen } from '@/screens/browser/BrowserScreen';
 import { AddLinksScreen } from '@/screens/capture/AddLinksScreen';
 import { AddSaveScreen } from '@/screens/capture/AddSaveScreen';
 import { EditSaveScreen } from '@/screens/editSave/EditSaveScreen';
+import { FaqScreen } from '@/screens/guides/FaqScreen';
+import { GuideScreen } from '@/screens/guides/GuideScreen';
+import { OnboardingScreen } from '@/screens/guides/OnboardingScreen';
+import { HistoryScreen } from '@/screens/history/HistoryScreen';
+import { ImageViewerScreen } from '@/screens/imageViewer/ImageViewerScreen';
+import { ImportScreen } from '@/screens/import/ImportScreen';
+import { RestoreScreen } from '@/screens/restore/RestoreScreen';
 import { SaveDetailScreen } from '@/screens/saveDetail/SaveDetailScreen';
+import { SearchScreen } from '@/screens/search/SearchScreen';
+import { AboutScreen } from '@/screens/settings/AboutScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { TopicScreen } from '@/screens/topics/TopicScreen';
+import { TopicsScreen } from '@/screens/topics/TopicsScreen';
+import { AddTryEntriesScreen } from '@/screens/tryList/AddTryEntriesScreen';
+import { TryListScreen } from '@/screens/tryList/TryListScreen';
+import { TryListsScreen } from '@/screens/tryLists/TryListsScreen';
 import { VaultScreen } from '@/screens/vault/VaultScreen';
 import type { RootStackParamList } from '@/types/navigation';
 
@@ -30,14 +47,39 @@ const FORM_OPTIONS: NativeStackNavigationOptions = {
   animationDuration: 250,
 };
 
-export const RootStack = (): ReactElement => (
-  <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-    <Stack.Screen name="Vault" component={VaultScreen} options={HEADERLESS_OPTIONS} />
-    <Stack.Screen name="SaveDetail" component={SaveDetailScreen} />
-    <Stack.Group screenOptions={FORM_OPTIONS}>
-      <Stack.Screen name="AddSave" component={AddSaveScreen} />
-      <Stack.Screen name="AddLinks" component={AddLinksScreen} />
-      <Stack.Screen name="EditSave" component={EditSaveScreen} />
-    </Stack.Group>
-  </Stack.Navigator>
-);
+export const RootStack = (): ReactElement => {
+  const hasSeenOnboarding = useAppState(state => state.hasSeenOnboarding);
+
+  return (
+    <Stack.Navigator
+      initialRouteName={hasSeenOnboarding ? 'Vault' : 'Onboarding'}
+      screenOptions={SCREEN_OPTIONS}
+    >
+      <Stack.Group screenOptions={HEADERLESS_OPTIONS}>
+        <Stack.Screen name="Vault" component={VaultScreen} />
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        <Stack.Screen name="Guide" component={GuideScreen} />
+        <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
+      </Stack.Group>
+      <Stack.Screen name="SaveDetail" component={SaveDetailScreen} />
+      <Stack.Screen name="Browser" component={BrowserScreen} />
+      <Stack.Screen name="History" component={HistoryScreen} />
+      <Stack.Screen name="Topics" component={TopicsScreen} />
+      <Stack.Screen name="Topic" component={TopicScreen} />
+      <Stack.Screen name="TryLists" component={TryListsScreen} />
+      <Stack.Screen name="TryList" component={TryListScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Faq" component={FaqScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Group screenOptions={FORM_OPTIONS}>
+        <Stack.Screen name="AddSave" component={AddSaveScreen} />
+        <Stack.Screen name="AddLinks" component={AddLinksScreen} />
+        <Stack.Screen name="EditSave" component={EditSaveScreen} />
+        <Stack.Screen name="AddTryEntries" component={AddTryEntriesScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+};

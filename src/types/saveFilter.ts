@@ -23,6 +23,8 @@ export const DEFAULT_SAVE_FILTER: SaveFilter = {
   archived: 'exclude',
 };
 
+export const ALL_SAVES_FILTER: SaveFilter = { ...DEFAULT_SAVE_FILTER, archived: 'include' };
+
 export const SORT_ORDERS = ['newest', 'oldest'] as const;
 
 export type SortOrder = (typeof SORT_ORDERS)[number];

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SaveBrowser } from '@/components/saveBrowser/SaveBrowser';
+import { SaveListSkeleton } from '@/components/saveBrowser/SaveListSkeleton';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { useVaultCounts } from '@/hooks/saves/useVaultCounts';
 
 import { EmptyVault } from './EmptyVault';
-import { SaveBrowser } from './SaveBrowser';
-import { SaveListSkeleton } from './SaveListSkeleton';
 import { VaultHeader } from './VaultHeader';
 
 const VaultContent = (): ReactElement => {

@@ -1,0 +1,1 @@
+export const PaywallSheet = (): null => null;

@@ -1,0 +1,5 @@
+export const AddToTopicSheet = (_: {
+  saveIds: readonly string[];
+  onClose: () => void;
+  onDone?: () => void;
+}): null => null;

@@ -1,0 +1,1 @@
+export const BackupSheet = (_: { onClose: () => void }): null => null;

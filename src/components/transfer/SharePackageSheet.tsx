@@ -1,0 +1,5 @@
+export const SharePackageSheet = (_: {
+  saveIds: readonly string[];
+  onClose: () => void;
+  onDone?: () => void;
+}): null => null;

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+interface ProgressBarProps {
+  label: string;
+  /** From 0 to 1. */
+  fraction: number;
+}
+
+export const ProgressBar = ({ label, fraction }: ProgressBarProps): ReactElement => {
+  const percent = Math.round(fraction * 100);
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="h-2 overflow-hidden rounded-full bg-surfaceMuted"
+    >
+      <View className="h-full bg-primary" style={{ width: `${percent}%` }} />
+    </View>
+  );
+};

@@ -1,0 +1,3 @@
+export function useOpenSource(): (saveId: string, momentId?: string | null) => void {
+  return () => undefined;
+}
