@@ -1,0 +1,12 @@
+import type { SaveAggregate } from './save';
+
+/** A save that was read from a file. Its Topics are matched by name when it is stored. */
+export type ImportedSave = Omit<SaveAggregate, 'topicIds'> & { topicNames: string[] };
+
+/** A finished file that is ready for the share menu. */
+export interface OutputFile {
+  uri: string;
+  name: string;
+  mime: string;
+  bytes: number;
+}
