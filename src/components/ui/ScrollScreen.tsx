@@ -1,6 +1,10 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { createContext, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { type AnimatedRef, useAnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN } from '@/constants/theme';
@@ -8,6 +12,11 @@ import { SCREEN_MARGIN } from '@/constants/theme';
 import { BOTTOM_BAR_HEIGHT, BottomBar } from './BottomBar';
 
 const END_PADDING = 24;
+
+/** The scroll view of the enclosing ScrollScreen. */
+export const ScrollViewRefContext = createContext<
+  AnimatedRef<KeyboardAwareScrollViewRef> | undefined
+>(undefined);
 
 interface ScrollScreenProps extends PropsWithChildren {
   /** Buttons that stay below the scrolling content. */
@@ -17,10 +26,12 @@ interface ScrollScreenProps extends PropsWithChildren {
 /** The body of a screen: it scrolls, and keeps the focused field clear of keyboard and footer. */
 export const ScrollScreen = ({ footer, children }: ScrollScreenProps): ReactElement => {
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
 
   return (
     <View className="flex-1">
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={(footer ? BOTTOM_BAR_HEIGHT : 0) + END_PADDING}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
@@ -30,7 +41,7 @@ export const ScrollScreen = ({ footer, children }: ScrollScreenProps): ReactElem
           paddingBottom: (footer ? 0 : insets.bottom) + END_PADDING,
         }}
       >
-        {children}
+        <ScrollViewRefContext value={scrollViewRef}>{children}</ScrollViewRefContext>
       </KeyboardAwareScrollView>
       {footer && <BottomBar>{footer}</BottomBar>}
     </View>
