@@ -1,65 +1,38 @@
-import type { Save } from '@/types/save';
 import type { SqlExecutor } from '@/types/sql';
+import { groupByKey } from '@/utils/collections/groupByKey';
 import { splitIntoBatches } from '@/utils/collections/splitIntoBatches';
-import { getDisplayCreator } from '@/utils/links/getDisplayCreator';
-import { getDisplayHost } from '@/utils/links/getDisplayHost';
-import { getDisplayTitle } from '@/utils/links/getDisplayTitle';
-import { extractSearchWords } from '@/utils/text/extractSearchWords';
+import { buildIndexText, listJoinedSpellings } from '@/utils/search/indexText';
+import type { SearchFieldName } from '@/utils/search/searchTypes';
 
 import { buildJsonInsert, IN_JSON_ARRAY, ROW_BATCH_SIZE } from './rows';
+import { listSearchDocuments, type SearchDocument } from './searchDocumentRepository';
 
-const SEARCH_COLUMNS = [
-  'title',
-  'note',
-  'takeaway',
-  'checklist',
-  'moments',
-  'topics',
-  'source',
-  'results',
-] as const;
+const COLUMN_BY_FIELD: Record<SearchFieldName, string> = {
+  title: 'title',
+  originalTitle: 'title',
+  note: 'note',
+  takeaway: 'takeaway',
+  checklist: 'checklist',
+  moment: 'moments',
+  topic: 'topics',
+  link: 'source',
+  creator: 'source',
+  result: 'results',
+};
 
-interface SearchSourceRow extends Pick<
-  Save,
-  'url' | 'personalTitle' | 'originalTitle' | 'creator' | 'note' | 'takeaway'
-> {
-  searchRowId: number;
-  checklist: string | null;
-  moments: string | null;
-  topics: string | null;
-  results: string | null;
-}
-
-const SELECT_SOURCE_ROWS = `
-  SELECT searchRowId, url, personalTitle, originalTitle, creator, note, takeaway,
-    (SELECT group_concat(text, ' ' ORDER BY position) FROM checklistItem
-      WHERE saveId = save.id) AS checklist,
-    (SELECT group_concat(label, ' ' ORDER BY seconds) FROM moment
-      WHERE saveId = save.id) AS moments,
-    (SELECT group_concat(name, ' ' ORDER BY name) FROM saveTopic JOIN topic ON topic.id = topicId
-      WHERE saveId = save.id) AS topics,
-    (SELECT group_concat(resultNote, ' ' ORDER BY tryListId) FROM tryEntry
-      WHERE saveId = save.id) AS results
-  FROM save WHERE id ${IN_JSON_ARRAY}
-  -- FTS5 flushes its write buffer whenever a rowid is lower than the previous one.
-  ORDER BY searchRowId`;
+const SEARCH_COLUMNS = [...new Set(Object.values(COLUMN_BY_FIELD))];
 
 const INSERT_INDEX_ROWS = `INSERT OR REPLACE ${buildJsonInsert('saveSearch', ['rowid', ...SEARCH_COLUMNS])}`;
 
-/** Each word gets a leading space, so that a query can tell the start of a word from its middle. */
-function buildIndexText(text: string | null): string {
-  const words = extractSearchWords(text ?? '');
-  return words.length === 0 ? '' : ` ${words.join(' ')}`;
-}
-
-function buildIndexRow(row: SearchSourceRow): (number | string)[] {
-  const sourceTitle = getDisplayTitle({ ...row, personalTitle: null });
-  const texts = {
-    ...row,
-    title: `${row.personalTitle ?? ''} ${sourceTitle}`,
-    source: `${getDisplayCreator(row)} ${getDisplayHost(row.url)}`,
-  };
-  return [row.searchRowId, ...SEARCH_COLUMNS.map(column => buildIndexText(texts[column]))];
+function buildIndexRow({ searchRowId, fields }: SearchDocument): (number | string)[] {
+  const fieldsByColumn = groupByKey(fields, field => COLUMN_BY_FIELD[field.name]);
+  const columnTexts = SEARCH_COLUMNS.map(column => {
+    const texts = fieldsByColumn.get(column)?.map(field => field.text) ?? [];
+    // A host is not one word: joined, `youtube.com` would match `eco`.
+    const joinedSpellings = column === 'source' ? [] : texts.flatMap(listJoinedSpellings);
+    return buildIndexText([...texts, ...joinedSpellings]);
+  });
+  return [searchRowId, ...columnTexts];
 }
 
 /** Rebuilds the index rows of `saveIds`. Every write to searchable text ends with this call. */
@@ -68,10 +41,10 @@ export async function reindexSaves(
   saveIds: readonly string[]
 ): Promise<void> {
   for (const batch of splitIntoBatches(saveIds, ROW_BATCH_SIZE)) {
-    const rows = await transaction.selectAll<SearchSourceRow>(SELECT_SOURCE_ROWS, [
-      JSON.stringify(batch),
-    ]);
-    await transaction.run(INSERT_INDEX_ROWS, [JSON.stringify(rows.map(buildIndexRow))]);
+    const documents = await listSearchDocuments(transaction, batch);
+    // FTS5 flushes its write buffer whenever a rowid is lower than the previous one.
+    documents.sort((first, second) => first.searchRowId - second.searchRowId);
+    await transaction.run(INSERT_INDEX_ROWS, [JSON.stringify(documents.map(buildIndexRow))]);
   }
 }
 

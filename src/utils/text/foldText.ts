@@ -26,6 +26,15 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 /** Matches each key of LETTER_REPLACEMENTS, for example `ß`. */
 const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
+/** Matches the shortest text that folds independently of its neighbours, such as `é` or `м’`. */
+const FOLDING_UNIT_PATTERN = /[\u0400-\u04ff]\p{M}*['‘’ʼ]|[^]\p{M}*/gu;
+
+/** UTF-16 offsets; `end` is exclusive. */
+export interface TextRange {
+  start: number;
+  end: number;
+}
+
 /** Removes case and accents: `Bœuf à la Straße` becomes `boeuf a la strasse`. */
 export function foldText(text: string): string {
   if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase();
@@ -41,5 +50,12 @@ export function foldText(text: string): string {
       .replace(REPLACED_LETTER_PATTERN, letter => LETTER_REPLACEMENTS[letter] ?? letter)
       .replace(APOSTROPHE_PATTERN, "'")
       .replace(CYRILLIC_APOSTROPHE_PATTERN, '$1')
+  );
+}
+
+/** Returns, for each UTF-16 code unit of `foldText(text)`, the range of `text` that produced it. */
+export function mapFoldedRanges(text: string): TextRange[] {
+  return [...text.matchAll(FOLDING_UNIT_PATTERN)].flatMap(({ 0: unit, index }) =>
+    Array<TextRange>(foldText(unit).length).fill({ start: index, end: index + unit.length })
   );
 }
