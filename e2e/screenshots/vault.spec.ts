@@ -22,3 +22,31 @@ test('empty vault', async ({ app, page }) => {
   await page.evaluate(() => knackmark.resetToFreshInstall());
   await app.takeScreenshot('vault-empty');
 });
+
+test('multi-select', async ({ app }) => {
+  await app.getControl('Travis picking, slowed right down').click({ delay: 800 });
+  await app.takeScreenshot('vault-select-cards');
+  await app.pressControl(app.t('selection.end'));
+  await app.pressControl(app.t('settings.title'));
+  await app.pressControl(app.t('settings.layout.compact'), 'radio');
+  await app.pressControl(app.t('common.back'));
+  await app.takeScreenshot('vault-compact');
+  await app.getControl('Travis picking, slowed right down').click({ delay: 800 });
+  await app.pressControl('Deep, jammy onions in one pan', 'checkbox');
+  await app.takeScreenshot('vault-select');
+  await app.pressControl(app.t('selection.selectAll'));
+  await app.pressControl(app.t('common.moreActions'));
+  await app.takeScreenshot('vault-select-more');
+  await app.pressControl(app.t('common.delete'));
+  await app.takeScreenshot('vault-delete');
+  await app.pressControl(app.t('common.cancel'));
+  await app.pressControl(app.t('common.moreActions'));
+  await app.pressControl(app.t('selection.fetchPreviews'));
+  await app.takeScreenshot('vault-fetch-previews');
+  await app.pressControl(app.t('selection.fetchPreviews'));
+  await app.takeScreenshot('vault-fetch-previews-summary');
+  await app.pressControl(app.t('common.done'));
+  await app.getControl('Travis picking, slowed right down').click({ delay: 800 });
+  await app.pressControl(app.t('saves.archive'));
+  await app.takeScreenshot('vault-archived-snackbar');
+});

@@ -1,8 +1,8 @@
-import type { Save, SaveSummary } from '@/types/save';
+import type { Save, SaveReference, SaveSummary } from '@/types/save';
 import type { SqlExecutor } from '@/types/sql';
 import { type DuplicateKeyFields, getDuplicateKeys } from '@/utils/saves/getDuplicateKeys';
 
-import { IN_JSON_ARRAY, selectValues } from './rows';
+import { countRows, IN_JSON_ARRAY, selectValues } from './rows';
 import { getSaveSummaries } from './saveSummaryRepository';
 import { deleteIndexRows } from './searchIndex';
 
@@ -67,6 +67,30 @@ export function updateSaveFlags(
     ...values,
     JSON.stringify(saveIds),
   ]);
+}
+
+/** Makes all of `saveIds` favourites or, if they all are, none. Returns the new state. */
+export async function toggleFavourites(
+  transaction: SqlExecutor,
+  saveIds: readonly string[],
+  updatedAt: number
+): Promise<boolean> {
+  const clauses = `WHERE id ${IN_JSON_ARRAY} AND NOT favourite`;
+  const favourite = (await countRows(transaction, 'save', clauses, [JSON.stringify(saveIds)])) > 0;
+  await updateSaveFlags(transaction, saveIds, { favourite }, updatedAt);
+  return favourite;
+}
+
+export function listSavesWithoutPreview(
+  executor: SqlExecutor,
+  saveIds: readonly string[]
+): Promise<SaveReference[]> {
+  return executor.selectAll<SaveReference>(
+    `SELECT id, url FROM save
+     WHERE id ${IN_JSON_ARRAY} AND originalTitle IS NULL AND imageUrl IS NULL
+     ORDER BY createdAt DESC`,
+    [JSON.stringify(saveIds)]
+  );
 }
 
 /** Deletes the saves and every row that refers to them. Returns their attachments' paths. */

@@ -8,7 +8,7 @@ import { createPendingPreviewStore } from './pendingPreviewStore';
 import { createSheetStore } from './sheetStore';
 import { createSnackbarStore } from './snackbarStore';
 
-/** The stores that live as long as the app. A list screen creates its own filter store. */
+/** The stores that live as long as the app. A list has its own filter and selection stores. */
 export interface Stores {
   appState: AppStateStore;
   confirmation: ReturnType<typeof createConfirmationStore>;

@@ -39,6 +39,8 @@ export const saveSchema = z.object({
 
 export type Save = z.infer<typeof saveSchema>;
 
+export type SaveReference = Pick<Save, 'id' | 'url'>;
+
 /** A save with every row that it owns. Moments are sorted by time, checklist items by position. */
 export interface SaveAggregate extends Save {
   moments: Moment[];

@@ -9,15 +9,17 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { useAppState } from '@/hooks/app/useAppState';
 import { useSavePages } from '@/hooks/saves/useSavePages';
 import type { FilterStore } from '@/store/filterStore';
+import type { SelectionStore } from '@/store/selectionStore';
 import type { SaveSummary } from '@/types/save';
 
 import { NoSavesState } from './NoSavesState';
 import { SaveListItem } from './SaveListItem';
 import { SaveListSkeleton } from './SaveListSkeleton';
+import { useScrollAnchor } from './useScrollAnchor';
 
-// The header and the filter bar are list items, because FlashList can pin only an item.
-const LEADING_ITEMS = ['header', 'filterBar'] as const;
-const STICKY_INDICES = [LEADING_ITEMS.indexOf('filterBar')];
+// The header and the sticky bar are list items, because FlashList can pin only an item.
+const LEADING_ITEMS = ['header', 'stickyBar'] as const;
+const STICKY_INDICES = [LEADING_ITEMS.indexOf('stickyBar')];
 
 /** With FlashList's default, a new save is inserted above the viewport and stays hidden. */
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -26,17 +28,25 @@ type ListItem = (typeof LEADING_ITEMS)[number] | SaveSummary;
 
 interface SaveListProps {
   filterStore: FilterStore;
+  selectionStore: SelectionStore;
   header?: ReactElement;
-  filterBar: ReactElement;
+  stickyBar: ReactElement;
 }
 
-export const SaveList = ({ filterStore, header, filterBar }: SaveListProps): ReactElement => {
+export const SaveList = ({
+  filterStore,
+  selectionStore,
+  header,
+  stickyBar,
+}: SaveListProps): ReactElement => {
   const insets = useSafeAreaInsets();
   const layout = useAppState(state => state.layout);
   const { filter, sortOrder } = useStore(filterStore);
   const savesQuery = useSavePages(filter, sortOrder);
   const items = useMemo(() => [...LEADING_ITEMS, ...(savesQuery.data ?? [])], [savesQuery.data]);
   const listRef = useRef<FlashListRef<ListItem>>(null);
+  // Selecting hides the header, which would otherwise move the pressed save.
+  const keepSavesInPlace = useScrollAnchor(listRef, LEADING_ITEMS.length);
 
   useEffect(
     () =>
@@ -46,13 +56,14 @@ export const SaveList = ({ filterStore, header, filterBar }: SaveListProps): Rea
 
   const renderItem = ({ item, index }: ListRenderItemInfo<ListItem>): ReactElement => {
     if (item === 'header') return <View className="px-4 pt-1">{header}</View>;
-    if (item === 'filterBar') return filterBar;
+    if (item === 'stickyBar') return stickyBar;
 
     const isFirst = index === LEADING_ITEMS.length;
     return (
       <SaveListItem
         save={item}
         layout={layout}
+        selectionStore={selectionStore}
         isFirst={isFirst}
         isLast={index === items.length - 1}
       />
@@ -79,6 +90,7 @@ export const SaveList = ({ filterStore, header, filterBar }: SaveListProps): Rea
       stickyHeaderIndices={STICKY_INDICES}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       ListFooterComponent={footer}
+      onCommitLayoutEffect={keepSavesInPlace}
       // Cancelling a reload that a write started would leave the earlier pages stale.
       onEndReached={() => void savesQuery.fetchNextPage({ cancelRefetch: false })}
       onEndReachedThreshold={2}

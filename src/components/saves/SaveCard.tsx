@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -5,6 +6,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { CoverImage } from '@/components/ui/CoverImage';
 import { IconCaption } from '@/components/ui/IconCaption';
+import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Typography } from '@/components/ui/Typography';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { usePreviewImage } from '@/hooks/saves/usePreviewImage';
@@ -51,14 +53,14 @@ const CardFooter = ({ save }: { save: SaveSummary }): ReactElement => {
 };
 
 export const SaveCard = ({ trailing, ...itemProps }: SaveItemProps): ReactElement => {
-  const { save } = itemProps;
+  const { save, isSelected } = itemProps;
   const image = usePreviewImage(save.imageUrl);
 
   return (
     <Card>
       <SaveTouchable {...itemProps}>
         {image && <CoverImage {...image} style={{ height: IMAGE_HEIGHT }} />}
-        <View className="gap-1.5 px-3.5 pb-3.5 pt-3">
+        <View className={clsx('gap-1.5 px-3.5 pb-3.5 pt-3', isSelected && 'bg-primarySoft')}>
           <View className="flex-row items-center gap-2 pr-9">
             <SaveByline save={save} />
             {save.viewStatus === 'Unviewed' && <UnviewedDot />}
@@ -72,6 +74,11 @@ export const SaveCard = ({ trailing, ...itemProps }: SaveItemProps): ReactElemen
             </Typography>
           )}
           <CardFooter save={save} />
+          {isSelected !== undefined && (
+            <View className="absolute right-3 top-2.5">
+              <SelectionMark isSelected={isSelected} />
+            </View>
+          )}
         </View>
       </SaveTouchable>
       <View className="absolute right-0.5" style={{ top: image ? IMAGE_HEIGHT : 0 }}>

@@ -1,7 +1,9 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconCaption } from '@/components/ui/IconCaption';
+import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Typography } from '@/components/ui/Typography';
 import { getDisplayCreator } from '@/utils/links/getDisplayCreator';
 import { getDisplayTitle } from '@/utils/links/getDisplayTitle';
@@ -13,10 +15,10 @@ import { SourceMark } from './SourceMark';
 import { UnviewedDot } from './UnviewedDot';
 
 export const SaveRow = ({ trailing, ...itemProps }: SaveItemProps): ReactElement => {
-  const { save } = itemProps;
+  const { save, isSelected } = itemProps;
 
   return (
-    <View className="flex-row items-center">
+    <View className={clsx('flex-row items-center', isSelected && 'bg-primarySoft')}>
       <SaveTouchable {...itemProps} className="flex-1 flex-row items-center gap-3 py-2.5 pl-2.5">
         <SaveThumbnail save={save} />
         <View className="flex-1 gap-1">
@@ -37,6 +39,7 @@ export const SaveRow = ({ trailing, ...itemProps }: SaveItemProps): ReactElement
             </Typography>
           </View>
         </View>
+        {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
       </SaveTouchable>
       <View className="min-w-3">{trailing}</View>
     </View>

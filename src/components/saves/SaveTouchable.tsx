@@ -12,7 +12,11 @@ export interface SaveItemProps {
   save: SaveSummary;
   /** A control beside the pressable area, so that screen readers reach it separately. */
   trailing?: ReactNode;
+  /** When defined, the item is a checkbox and shows a selection mark. */
+  isSelected?: boolean;
   onPress?: () => void;
+  /** Starts multi-select. */
+  onLongPress?: () => void;
 }
 
 interface SaveTouchableProps extends PropsWithChildren, Omit<SaveItemProps, 'trailing'> {
@@ -21,7 +25,9 @@ interface SaveTouchableProps extends PropsWithChildren, Omit<SaveItemProps, 'tra
 
 export const SaveTouchable = ({
   save,
+  isSelected,
   onPress,
+  onLongPress,
   ...viewProps
 }: SaveTouchableProps): ReactElement => {
   const { t } = useTranslation();
@@ -39,7 +45,12 @@ export const SaveTouchable = ({
     <Touchable
       label={getDisplayTitle(save)}
       accessibilityHint={details.filter(Boolean).join(', ')}
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      accessibilityActions={onLongPress && [{ name: 'longpress', label: t('selection.select') }]}
+      onAccessibilityAction={onLongPress}
       onPress={onPress}
+      onLongPress={onLongPress}
       {...viewProps}
     />
   );

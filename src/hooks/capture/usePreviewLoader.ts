@@ -8,9 +8,7 @@ import { useStores } from '@/context/StoresContext';
 import { useVaultMutation } from '@/hooks/data/useVaultMutation';
 import { loadPreview, type PreviewResult } from '@/services/capture/loadPreview';
 import { storePreview } from '@/services/capture/storePreview';
-import type { Save } from '@/types/save';
-
-type SaveReference = Pick<Save, 'id' | 'url'>;
+import type { SaveReference } from '@/types/save';
 
 export interface PreviewLoader {
   /** Returns the query for the preview of `url`. A screen and `fillPreview` share its request. */

@@ -54,19 +54,18 @@ export function useVaultMutation<Input, Result = void>(
   } = useMutation({
     mutationFn: (request: { input: Input } & MutationCallbacks<Result>) =>
       write(services, request.input),
-    onSuccess: async (result, request) => {
-      request.onSuccess?.(result);
-      // The write has committed, so neither step may fail it. Start-up repeats the trial check.
-      await Promise.allSettled([
-        startTrialIfDue(services, stores.appState),
-        queryClient.invalidateQueries({ queryKey: [VAULT_QUERY_KEY] }),
-      ]);
-    },
+    onSuccess: (result, request) => request.onSuccess?.(result),
     onError: (error, request) => {
       if (request.onError) request.onError(error);
       else showSnackbar({ text: t('common.writeError'), icon: 'alert-circle-outline' });
     },
-    onSettled: () => {
+    onSettled: async () => {
+      // A cancelled task can have committed part of its work, so failures refresh too.
+      // Neither step may fail the write; start-up repeats the trial check.
+      await Promise.allSettled([
+        startTrialIfDue(services, stores.appState),
+        queryClient.invalidateQueries({ queryKey: [VAULT_QUERY_KEY] }),
+      ]);
       isRunningRef.current = false;
     },
   });
