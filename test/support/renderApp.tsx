@@ -10,11 +10,12 @@ export async function renderApp(device: TestDevice) {
   render(<App adapters={{ ...device, WebPage: FakeWebPage }} />);
   await waitFor(
     () => {
-      expect(screen.getAllByRole('button')).not.toHaveLength(0);
-      expect(screen.queryAllByRole('progressbar')).toHaveLength(0);
+      // Counts, because a failed assertion on elements formats their whole fiber trees.
+      expect(screen.queryAllByRole('button').length).toBeGreaterThan(0);
+      expect(screen.queryAllByRole('progressbar').length).toBe(0);
     },
     // The first launch in a file also transforms the modules that React Native loads lazily.
-    { timeout: 50_000 }
+    { timeout: 50_000, interval: 10 }
   );
 }
 
