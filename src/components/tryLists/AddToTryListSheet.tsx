@@ -1,5 +1,28 @@
-export const AddToTryListSheet = (_: {
-  saveIds: readonly string[];
-  onClose: () => void;
-  onDone?: () => void;
-}): null => null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NamePickerSheet } from '@/components/forms/NamePickerSheet';
+import { useAddSavesToTryList } from '@/hooks/tryLists/tryEntryMutations';
+import { type AddSavesProps, useAddWithNotice } from '@/hooks/topics/useAddWithNotice';
+
+import { useTryListPickerSource } from './useTryListPickerSource';
+
+export const AddToTryListSheet = (props: AddSavesProps): ReactElement => {
+  const { t } = useTranslation();
+  const addSavesToTryList = useAddSavesToTryList(props.saveIds);
+  const addSaves = useAddWithNotice(addSavesToTryList, props);
+  const { source, createSheet } = useTryListPickerSource(({ id, name }) => addSaves(id, name));
+
+  return (
+    <>
+      <NamePickerSheet
+        {...source}
+        title={t('tryLists.addTo')}
+        pendingId={addSavesToTryList.pendingInput}
+        onToggle={addSaves}
+        onClose={props.onClose}
+      />
+      {createSheet}
+    </>
+  );
+};

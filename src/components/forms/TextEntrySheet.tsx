@@ -1,0 +1,88 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { z } from 'zod';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { ModalSheet } from '@/components/ui/ModalSheet';
+import { SheetHeader } from '@/components/ui/SheetHeader';
+import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { useConfirmation } from '@/hooks/app/useConfirmation';
+
+interface TextEntrySheetProps {
+  title: string;
+  initialText: string;
+  schema: z.ZodString;
+  fieldProps: TextFieldProps;
+  submitLabel: string;
+  /** Receives the output of `schema`. The sheet stays open, so a failed write loses nothing. */
+  onSubmit: (text: string) => void;
+  onClose: () => void;
+}
+
+interface TextEntryFormProps extends TextEntrySheetProps {
+  onTextChange: (text: string) => void;
+}
+
+const TextEntryForm = (props: TextEntryFormProps): ReactElement => {
+  const { t } = useTranslation();
+  const [text, setText] = useState(props.initialText);
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  const handleChange = (newText: string): void => {
+    setText(newText);
+    setErrorMessage(undefined);
+    props.onTextChange(newText);
+  };
+
+  const handleSubmit = (): void => {
+    const result = props.schema.safeParse(text);
+    if (result.success) props.onSubmit(result.data);
+    else setErrorMessage(result.error.issues[0]?.message);
+  };
+
+  return (
+    <View className="gap-3">
+      <SheetHeader
+        title={props.title}
+        action={{ label: t('common.cancel'), onPress: props.onClose }}
+      />
+      <TextField
+        value={text}
+        errorMessage={errorMessage}
+        autoFocus
+        autoCapitalize="sentences"
+        onChangeText={handleChange}
+        onSubmitEditing={props.fieldProps.multiline ? undefined : handleSubmit}
+        {...props.fieldProps}
+      />
+      <ActionButton label={props.submitLabel} onPress={handleSubmit} />
+    </View>
+  );
+};
+
+/** A form with one text field. Once its text has changed, only a confirmed Cancel discards it. */
+export const TextEntrySheet = (props: TextEntrySheetProps): ReactElement => {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  const [hasChanges, setHasChanges] = useState(false);
+
+  const confirmDiscard = (): void =>
+    requestConfirmation({
+      title: t('common.discardTitle'),
+      message: t('common.discardMessage'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+      onConfirm: props.onClose,
+    });
+
+  return (
+    <ModalSheet isDismissible={!hasChanges} onClose={props.onClose}>
+      <TextEntryForm
+        {...props}
+        onTextChange={text => setHasChanges(text !== props.initialText)}
+        onClose={hasChanges ? confirmDiscard : props.onClose}
+      />
+    </ModalSheet>
+  );
+};
