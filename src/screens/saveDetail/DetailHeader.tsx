@@ -2,38 +2,24 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FavouriteButton } from '@/components/saves/FavouriteButton';
+import { SharePackageSheet } from '@/components/transfer/SharePackageSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { type MenuItem, MenuSheet } from '@/components/ui/MenuSheet';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useConfirmation } from '@/hooks/app/useConfirmation';
-import { useSnackbar } from '@/hooks/app/useSnackbar';
 import { useStackNavigation } from '@/hooks/app/useStackNavigation';
 import { useArchiveSaves } from '@/hooks/saves/useArchiveSaves';
-import { useDeleteSaves } from '@/hooks/saves/useDeleteSaves';
-import type { SaveAggregate } from '@/types/save';
+import { useConfirmDeleteSaves } from '@/hooks/saves/useConfirmDeleteSaves';
+import type { Save } from '@/types/save';
 import { getDisplayTitle } from '@/utils/links/getDisplayTitle';
 
-export const DetailHeader = ({ save }: { save: SaveAggregate }): ReactElement => {
+export const DetailHeader = ({ save }: { save: Save }): ReactElement => {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const showSnackbar = useSnackbar();
-  const requestConfirmation = useConfirmation();
   const setArchived = useArchiveSaves();
-  const deleteSaves = useDeleteSaves();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const confirmDeleteSaves = useConfirmDeleteSaves();
+  const [activeSheet, setActiveSheet] = useState<'menu' | 'package' | null>(null);
 
-  const handleDeleted = (): void => {
-    navigation.goBack();
-    showSnackbar({ text: t('saves.deletedNotice', { count: 1 }), icon: 'trash-outline' });
-  };
-
-  const confirmDelete = (): void =>
-    requestConfirmation({
-      title: t('detail.deleteTitle'),
-      message: t('detail.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      onConfirm: () => deleteSaves.mutate([save.id], { onSuccess: handleDeleted }),
-    });
+  const closeSheet = (): void => setActiveSheet(null);
 
   const menuItems: MenuItem[] = [
     {
@@ -41,30 +27,37 @@ export const DetailHeader = ({ save }: { save: SaveAggregate }): ReactElement =>
       icon: 'archive',
       onPress: () => setArchived([save.id], !save.archived),
     },
-    { label: t('common.delete'), icon: 'trash', tone: 'danger', onPress: confirmDelete },
+    {
+      label: t('common.delete'),
+      icon: 'trash',
+      tone: 'danger',
+      onPress: () => confirmDeleteSaves([save.id], () => navigation.goBack()),
+    },
   ];
+
+  const buttons = (
+    <>
+      <FavouriteButton save={save} />
+      <IconButton
+        icon="share-outline"
+        label={t('detail.sharePackage')}
+        onPress={() => setActiveSheet('package')}
+      />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('common.moreActions')}
+        onPress={() => setActiveSheet('menu')}
+      />
+    </>
+  );
 
   return (
     <>
-      <ScreenHeader
-        right={
-          <>
-            <FavouriteButton save={save} />
-            <IconButton
-              icon="ellipsis-horizontal"
-              label={t('common.moreActions')}
-              onPress={() => setIsMenuOpen(true)}
-            />
-          </>
-        }
-      />
-      {isMenuOpen && (
-        <MenuSheet
-          title={getDisplayTitle(save)}
-          items={menuItems}
-          onClose={() => setIsMenuOpen(false)}
-        />
+      <ScreenHeader right={buttons} />
+      {activeSheet === 'menu' && (
+        <MenuSheet title={getDisplayTitle(save)} items={menuItems} onClose={closeSheet} />
       )}
+      {activeSheet === 'package' && <SharePackageSheet saveIds={[save.id]} onClose={closeSheet} />}
     </>
   );
 };

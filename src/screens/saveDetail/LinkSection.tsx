@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { useFormatters } from '@/hooks/app/useFormatters';
+import { useLinkActions } from '@/hooks/opening/useLinkActions';
+import type { Save } from '@/types/save';
+
+export const LinkSection = ({ save }: { save: Save }): ReactElement => {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { shareLink } = useLinkActions();
+
+  return (
+    <Section title={t('detail.link')}>
+      <Card>
+        <ListRow
+          title={save.url}
+          subtitle={t('detail.savedOn', { date: formatDate(save.createdAt) })}
+          maxLineCount={2}
+          trailing={
+            <IconButton
+              icon="share-outline"
+              color="primary"
+              label={t('opening.shareLink')}
+              onPress={() => shareLink(save.url)}
+              className="-mr-2.5"
+            />
+          }
+        />
+      </Card>
+    </Section>
+  );
+};
