@@ -1,0 +1,12 @@
+import { MAX_URL_LENGTH } from '@/constants/limits';
+import { findUrlSpans } from '@/utils/links/findUrlSpans';
+import { isHttpUrl } from '@/utils/links/isHttpUrl';
+
+/** Returns the http(s) link that is the whole of `value`, with a missing scheme added, or null. */
+export function parseUrlValue(value: string): string | null {
+  if (value.length > MAX_URL_LENGTH) return null;
+  if (isHttpUrl(value)) return value;
+
+  const [span] = findUrlSpans(value);
+  return span?.start === 0 && span.end === value.length && isHttpUrl(span.url) ? span.url : null;
+}

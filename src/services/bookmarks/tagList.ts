@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+import { parseJson } from '@/services/preview/page/parseJson';
+
+/** Matches the separators of `bread, rye`, `bread|rye` and `bread;rye`. */
+const TAG_SEPARATOR_PATTERN = /[,|;\n]/;
+
+const tagArraySchema = z.array(z.string());
+
+/** Reads a JSON array of names, or names between separators. */
+export function parseTagList(text: string): string[] {
+  const jsonNames = text.startsWith('[') ? tagArraySchema.safeParse(parseJson(text)).data : null;
+  return (jsonNames ?? text.split(TAG_SEPARATOR_PATTERN)).map(name => name.trim()).filter(Boolean);
+}
+
+/** The inverse of `parseTagList`. It uses JSON only where commas would change the names. */
+export function formatTagList(names: readonly string[]): string {
+  const requiresJson = names.some(name => name.startsWith('[') || TAG_SEPARATOR_PATTERN.test(name));
+  return requiresJson ? JSON.stringify(names) : names.join(', ');
+}
