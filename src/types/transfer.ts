@@ -10,3 +10,16 @@ export interface OutputFile {
   mime: string;
   bytes: number;
 }
+
+/** A package or a backup. */
+export interface ArchiveFile extends OutputFile {
+  /** The attachments whose file did not exist, and is therefore not in the archive. */
+  missingAttachmentCount: number;
+}
+
+/** What a package or a backup holds. */
+export interface ContentCounts {
+  saveCount: number;
+  topicCount: number;
+  attachmentCount: number;
+}

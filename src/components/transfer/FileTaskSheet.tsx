@@ -4,22 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
 import { ModalSheet } from '@/components/ui/ModalSheet';
 import { ProgressPanel } from '@/components/ui/ProgressPanel';
 import { StatusPanel } from '@/components/ui/StatusPanel';
-import type { Tone } from '@/constants/theme';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import type { LongTask } from '@/hooks/data/useLongTask';
 import { useShareOutputFile } from '@/hooks/transfer/useShareOutputFile';
 import type { OutputFile } from '@/types/transfer';
-import type { IconName } from '@/types/ui';
 
-interface FileTaskSheetProps<Input, Result extends OutputFile> {
+import { FileRow } from './FileRow';
+import type { FileStyle } from './fileStyles';
+import { TaskErrorPanel } from './TaskErrorPanel';
+
+interface FileTaskSheetProps<Input, Result extends OutputFile> extends FileStyle {
   task: LongTask<Input, Result>;
-  icon: IconName;
-  tone: Tone;
   progressTitle: string;
   summaryTitle: string;
   /** The first step, above a Cancel button. It calls `start` to create the file. */
@@ -35,8 +33,6 @@ interface FileTaskSheetProps<Input, Result extends OutputFile> {
 /** Creates a file and hands it to the share menu: review, progress, then summary or error. */
 export const FileTaskSheet = <Input, Result extends OutputFile>({
   task,
-  icon,
-  tone,
   progressTitle,
   summaryTitle,
   renderReview,
@@ -44,6 +40,7 @@ export const FileTaskSheet = <Input, Result extends OutputFile>({
   onShareMenuClosed,
   onClose,
   onDone,
+  ...fileStyle
 }: FileTaskSheetProps<Input, Result>): ReactElement => {
   const { t } = useTranslation();
   const { formatFileSize } = useFormatters();
@@ -79,8 +76,7 @@ export const FileTaskSheet = <Input, Result extends OutputFile>({
       )}
       {state.status === 'running' && (
         <ProgressPanel
-          icon={icon}
-          tone={tone}
+          {...fileStyle}
           title={progressTitle}
           progress={state.progress}
           onCancel={task.cancel}
@@ -94,11 +90,10 @@ export const FileTaskSheet = <Input, Result extends OutputFile>({
           message={t('transfer.output.summaryMessage')}
         >
           <Card>
-            <ListRow
+            <FileRow
+              {...fileStyle}
               title={state.result.name}
               subtitle={formatFileSize(state.result.bytes)}
-              maxLineCount={2}
-              leading={<IconTile icon={icon} tone={tone} size={44} />}
             />
           </Card>
           {renderSummaryDetails?.(state.result)}
@@ -118,15 +113,12 @@ export const FileTaskSheet = <Input, Result extends OutputFile>({
         </StatusPanel>
       )}
       {state.status === 'failed' && lastRequest && (
-        <StatusPanel
-          icon="alert-circle"
-          tone="danger"
+        <TaskErrorPanel
           title={t('transfer.output.errorTitle')}
-          message={t('transfer.errors.unknown')}
-        >
-          <ActionButton label={t('common.retry')} onPress={() => startTask(lastRequest.input)} />
-          <ActionButton label={t('common.close')} variant="plain" onPress={handleClose} />
-        </StatusPanel>
+          error={state.error}
+          onRetry={() => startTask(lastRequest.input)}
+          onClose={handleClose}
+        />
       )}
     </ModalSheet>
   );

@@ -1,6 +1,6 @@
 import type { Services } from '@/services/Services';
 
-import { buildStagingUri } from './buildStagingUri';
+import { buildStagingUri } from './stagingDirectory';
 
 /** In code points. At 4 bytes each, a name stays below the file systems' limit of 255 bytes. */
 const MAX_BASE_NAME_LENGTH = 60;

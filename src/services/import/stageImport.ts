@@ -1,0 +1,76 @@
+import type { SkippedRow } from '@/services/bookmarks/bookmarkTypes';
+import { readBookmarkFiles } from '@/services/bookmarks/readBookmarkFiles';
+import { convertPackagedSave } from '@/services/packages/convertPackagedSave';
+import { readPackage } from '@/services/packages/readPackage';
+import type { Services } from '@/services/Services';
+import { isZipFile, openArchive } from '@/services/transfer/archive';
+import { readManifest } from '@/services/transfer/manifest';
+import { readPickedFile, type StagedInput } from '@/services/transfer/readPickedFile';
+import type { PickedFile } from '@/types/files';
+import type { ReportProgress } from '@/types/task';
+import type { ImportedSave } from '@/types/transfer';
+
+import { extractBookmarkFiles } from './extractBookmarkFiles';
+import { findImportDuplicates, type ImportDuplicate } from './findImportDuplicates';
+import { foldRepeatedLinks } from './foldRepeatedLinks';
+
+interface ImportContent {
+  kind: 'package' | 'bookmarks';
+  /** The `localPath` of their attachments is relative to `stagingUri`. */
+  saves: ImportedSave[];
+  skippedRows: SkippedRow[];
+  /** The rows of a bookmark file that were folded into an earlier row of the same link. */
+  repeatedLinkCount: number;
+}
+
+/** A valid file that awaits the user's review. */
+export interface StagedImport extends ImportContent, StagedInput {
+  duplicates: ImportDuplicate[];
+}
+
+async function readBookmarks(
+  services: Services,
+  fileUris: string[],
+  reportProgress: ReportProgress
+): Promise<ImportContent> {
+  const { saves, skippedRows } = await readBookmarkFiles(services, fileUris, reportProgress);
+  const foldedSaves = foldRepeatedLinks(saves);
+  const repeatedLinkCount = saves.length - foldedSaves.length;
+  return { kind: 'bookmarks', saves: foldedSaves, skippedRows, repeatedLinkCount };
+}
+
+async function readImportContent(
+  services: Services,
+  fileUri: string,
+  stagingUri: string,
+  reportProgress: ReportProgress
+): Promise<ImportContent> {
+  const isArchive = await isZipFile(services, fileUri);
+  if (!isArchive) return readBookmarks(services, [fileUri], reportProgress);
+
+  const archive = await openArchive(services, fileUri, stagingUri);
+  const manifest = await readManifest(services, archive, reportProgress);
+  if (!manifest) {
+    const fileUris = await extractBookmarkFiles(services, archive, reportProgress);
+    return readBookmarks(services, fileUris, reportProgress);
+  }
+
+  const packagedSaves = await readPackage(services, archive, manifest, reportProgress);
+  const saves = packagedSaves.map(save => convertPackagedSave(save, services.generateId));
+  return { kind: 'package', saves, skippedRows: [], repeatedLinkCount: 0 };
+}
+
+/**
+ * Reads `file` and finds its duplicates, without changing the vault. The format is recognised by
+ * content, because mail apps drop extensions and MIME types.
+ */
+export function stageImport(
+  services: Services,
+  file: PickedFile,
+  reportProgress: ReportProgress
+): Promise<StagedImport> {
+  return readPickedFile(services, file, reportProgress, async (copyUri, stagingUri) => {
+    const content = await readImportContent(services, copyUri, stagingUri, reportProgress);
+    return { ...content, duplicates: await findImportDuplicates(services.database, content.saves) };
+  });
+}
