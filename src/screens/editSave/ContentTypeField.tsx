@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { CONTENT_TYPES } from '@/types/save';
+import { CONTENT_TYPES, type ContentType } from '@/types/save';
 
-import type { EditSaveValues } from './editSaveForm';
+import type { EditSaveValues } from './editSaveValues';
 
-export const ContentTypeField = (): ReactElement => {
+export const ContentTypeField = ({ storedType }: { storedType: ContentType }): ReactElement => {
   const { t } = useTranslation();
   const { field } = useController<EditSaveValues, 'contentType'>({ name: 'contentType' });
 
@@ -18,8 +18,8 @@ export const ContentTypeField = (): ReactElement => {
         <Chip
           key={contentType}
           label={t(`saves.contentType.${contentType}`)}
-          isSelected={contentType === field.value}
-          onPress={() => field.onChange(contentType)}
+          isSelected={contentType === (field.value ?? storedType)}
+          onPress={() => field.onChange(contentType === storedType ? null : contentType)}
         />
       ))}
     </ChipGroup>

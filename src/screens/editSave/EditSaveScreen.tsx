@@ -16,12 +16,12 @@ const FormSkeleton = (): ReactElement => (
 );
 
 export const EditSaveScreen = ({ route }: ScreenProps<'EditSave'>): ReactElement => {
-  const { saveId, incomingSave } = route.params;
+  const { saveId, section, incomingSave } = route.params;
   useIncomingShareHold(true);
 
   return (
     <SaveLoader saveId={saveId} skeleton={<FormSkeleton />}>
-      {save => <SaveEditor save={save} incomingSave={incomingSave} />}
+      {save => <SaveEditor save={save} section={section} incomingSave={incomingSave} />}
     </SaveLoader>
   );
 };

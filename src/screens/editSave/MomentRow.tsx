@@ -1,72 +1,92 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { BaseTextInput } from '@/components/ui/BaseTextInput';
-import { FieldError } from '@/components/ui/FieldError';
-import { IconButton } from '@/components/ui/IconButton';
+import { formatTimestamp } from '@/utils/time/formatTimestamp';
+import type { Chapter } from '@/utils/time/parseChapterList';
 
-import type { EditSaveValues } from './editSaveForm';
+import { type EditSaveValues, hasText } from './editSaveValues';
+import { findPastedChapters, splitLines } from './pastedRows';
+import { RemovableRow } from './RemovableRow';
+import { WrappingInput } from './WrappingInput';
 
 interface MomentRowProps {
   index: number;
+  onPasteChapters: (chapters: Chapter[]) => void;
   onRemove: () => void;
 }
 
-export const MomentRow = ({ index, onRemove }: MomentRowProps): ReactElement => {
+export const MomentRow = ({ index, onPasteChapters, onRemove }: MomentRowProps): ReactElement => {
   const { t } = useTranslation();
-  const time = useController<EditSaveValues, `moments.${number}.time`>({
-    name: `moments.${index}.time`,
-  });
-  const label = useController<EditSaveValues, `moments.${number}.label`>({
-    name: `moments.${index}.label`,
-  });
+  const { control, setFocus, trigger } = useFormContext<EditSaveValues>();
+  const time = useController({ control, name: `moments.${index}.time` });
+  const label = useController({ control, name: `moments.${index}.label` });
   const { ref: timeRef, ...timeField } = time.field;
   const { ref: labelRef, ...labelField } = label.field;
 
+  const handleTimeChange = (text: string): void => {
+    const chapters = findPastedChapters(timeField.value, text);
+    const [firstChapter] = chapters;
+    if (chapters.length > 1) {
+      onPasteChapters(chapters);
+    } else if (firstChapter?.label && !hasText(timeField.value, labelField.value)) {
+      timeField.onChange(formatTimestamp(firstChapter.seconds));
+      labelField.onChange(firstChapter.label);
+    } else {
+      timeField.onChange(text);
+    }
+  };
+
+  const handleLabelChange = (text: string): void => {
+    const lines = splitLines(text);
+    // A label of one line can mention times, as in "Compare 1:35 with 4:10".
+    const chapters =
+      lines.filter(line => hasText(line)).length > 1
+        ? findPastedChapters(labelField.value, text)
+        : [];
+    if (chapters.length > 1) return onPasteChapters(chapters);
+
+    labelField.onChange(lines.join(' '));
+    // A missing time stops being an error when the label is cleared too.
+    if (time.fieldState.error) void trigger(timeField.name);
+  };
+
   return (
-    <View className="py-1.5 pl-3.5">
-      <View className="flex-row items-center">
-        <BaseTextInput
-          ref={timeRef}
-          label={t('edit.momentTime')}
-          placeholder="0:00"
-          value={timeField.value}
-          onChangeText={timeField.onChange}
-          onBlur={timeField.onBlur}
-          // The numeric keypads have no colon. Android falls back to its default keyboard.
-          keyboardType="numbers-and-punctuation"
-          autoCorrect={false}
-          isEmphasized
-          className={clsx(
-            'min-h-11 w-[84px] rounded-input border bg-background text-center',
-            time.fieldState.error ? 'border-danger' : 'border-border'
-          )}
-        />
-        <BaseTextInput
-          ref={labelRef}
-          label={t('saves.momentLabel')}
-          placeholder={t('edit.momentLabelPlaceholder')}
-          value={labelField.value}
-          onChangeText={labelField.onChange}
-          onBlur={labelField.onBlur}
-          autoCapitalize="sentences"
-          returnKeyType="done"
-          className="min-h-11 flex-1 pl-3"
-        />
-        <IconButton
-          icon="remove-circle-outline"
-          color="textMuted"
-          label={t('edit.removeMoment')}
-          onPress={onRemove}
-        />
-      </View>
-      <FieldError
-        message={(time.fieldState.error ?? label.fieldState.error)?.message}
-        className="pr-3.5 pt-1"
+    <RemovableRow
+      errorMessage={(time.fieldState.error ?? label.fieldState.error)?.message}
+      removeLabel={t('edit.removeMoment')}
+      onRemove={onRemove}
+    >
+      <BaseTextInput
+        ref={timeRef}
+        label={t('edit.momentTime')}
+        placeholder="0:00"
+        value={timeField.value}
+        onChangeText={handleTimeChange}
+        onBlur={timeField.onBlur}
+        // The numeric keypads have no colon. Android falls back to its default keyboard.
+        keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus(labelField.name)}
+        isEmphasized
+        className={clsx(
+          'ml-3.5 mr-3 min-h-11 w-[84px] rounded-input border bg-background text-center',
+          time.fieldState.error ? 'border-danger' : 'border-border'
+        )}
       />
-    </View>
+      <WrappingInput
+        ref={labelRef}
+        label={t('saves.momentLabel')}
+        placeholder={t('edit.momentLabelPlaceholder')}
+        value={labelField.value}
+        onChangeText={handleLabelChange}
+        onBlur={labelField.onBlur}
+        className="flex-1"
+      />
+    </RemovableRow>
   );
 };

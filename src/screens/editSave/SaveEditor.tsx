@@ -3,88 +3,102 @@ import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormTextField } from '@/components/forms/FormTextField';
 import {
   NoteField,
   PersonalTitleField,
   PurposeField,
   TopicsField,
 } from '@/components/forms/SaveContextFields';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Section } from '@/components/ui/Section';
-import { TextButton } from '@/components/ui/TextButton';
-import { useServices } from '@/context/ServicesContext';
-import { useDiscardGuard } from '@/hooks/app/useDiscardGuard';
 import { useStackNavigation } from '@/hooks/app/useStackNavigation';
-import { useEditSave } from '@/hooks/saves/useEditSave';
+import { useAttachmentPicker } from '@/hooks/attachments/useAttachmentPicker';
+import type { EditSection } from '@/types/navigation';
 import type { SaveAggregate } from '@/types/save';
 import { getDisplayTitle } from '@/utils/links/getDisplayTitle';
 import { mergeSaves } from '@/utils/saves/mergeSaves';
 
+import { AttachmentsField } from './AttachmentsField';
+import { ChecklistField } from './ChecklistField';
 import { ContentTypeField } from './ContentTypeField';
-import {
-  buildFormValues,
-  buildSaveChanges,
-  createEditSaveSchema,
-  type EditSaveValues,
-} from './editSaveForm';
+import { createEditSaveSchema } from './createEditSaveSchema';
+import { EditorHeader } from './EditorHeader';
+import { buildFormValues } from './editSaveValues';
+import { FormSection } from './FormSection';
 import { MomentsField } from './MomentsField';
+import { prepareSection } from './prepareSection';
+import { RelatedLinksField } from './RelatedLinksField';
+import { useDeferredFocus } from './useDeferredFocus';
 
 interface SaveEditorProps {
   save: SaveAggregate;
+  section: EditSection | undefined;
   incomingSave: SaveAggregate | undefined;
 }
 
-export const SaveEditor = ({ save, incomingSave }: SaveEditorProps): ReactElement => {
+export const SaveEditor = ({ save, section, incomingSave }: SaveEditorProps): ReactElement => {
   const { t } = useTranslation();
-  const { systemUi } = useServices();
   const navigation = useStackNavigation();
-  const editSave = useEditSave();
-  const [defaultValues] = useState(() =>
-    buildFormValues(incomingSave ? mergeSaves(save, incomingSave) : save)
-  );
-  const [hasCarriedChanges] = useState(
-    () => JSON.stringify(defaultValues) !== JSON.stringify(buildFormValues(save))
-  );
+  const [storedValues] = useState(() => buildFormValues(save));
+  const [initialSave] = useState(() => (incomingSave ? mergeSaves(save, incomingSave) : save));
+  const { defaultValues, focusedFieldName } = prepareSection(buildFormValues(initialSave), section);
   const form = useForm({
     resolver: zodResolver(createEditSaveSchema(t)),
     mode: 'onTouched',
     defaultValues,
+    // The library would focus in mount order, in which a new row comes after every other field.
+    shouldFocusError: false,
   });
-  const { allowExit } = useDiscardGuard(form.formState.isDirty || hasCarriedChanges);
+  const picker = useAttachmentPicker(save.id, attachments =>
+    form.setValue('attachments', [...form.getValues('attachments'), ...attachments])
+  );
+  useDeferredFocus(form.setFocus, focusedFieldName);
 
   const handleStored = (): void => {
-    systemUi.playHaptic('success');
-    allowExit();
     // "Add to existing" opens this form with no Save Detail beneath it.
     if (incomingSave) navigation.replace('SaveDetail', { saveId: save.id });
     else navigation.goBack();
   };
 
-  const submitForm = form.handleSubmit((values: EditSaveValues) =>
-    editSave.mutate(
-      { saveId: save.id, changes: buildSaveChanges(save.id, values) },
-      { onSuccess: handleStored }
-    )
-  );
-
   return (
     <FormProvider {...form}>
-      <ScreenHeader
-        title={t('edit.title')}
-        left={<TextButton label={t('common.cancel')} onPress={navigation.goBack} />}
-        right={<TextButton label={t('common.done')} onPress={() => void submitForm()} />}
+      <EditorHeader
+        initialSave={initialSave}
+        storedValues={storedValues}
+        isSubmitDisabled={picker.isPending}
+        onStored={handleStored}
       />
       <ScrollScreen>
         <Section title={t('saves.personalTitle')}>
           <PersonalTitleField placeholder={getDisplayTitle({ ...save, personalTitle: null })} />
         </Section>
-        <Section title={t('saves.moments')}>
+        <FormSection title={t('saves.takeaway')} isInitial={section === 'takeaway'}>
+          <FormTextField
+            control={form.control}
+            name="takeaway"
+            label={t('saves.takeaway')}
+            placeholder={t('edit.takeawayPlaceholder')}
+            autoCapitalize="sentences"
+            multiline
+            className="max-h-64 min-h-[66px]"
+          />
+        </FormSection>
+        <FormSection title={t('saves.moments')} isInitial={section === 'moments'}>
           <MomentsField />
-        </Section>
-        <Section title={t('saves.note')}>
+        </FormSection>
+        <FormSection title={t('edit.checklist')} isInitial={section === 'checklist'}>
+          <ChecklistField />
+        </FormSection>
+        <FormSection title={t('saves.note')} isInitial={section === 'note'}>
           <NoteField />
-        </Section>
+        </FormSection>
+        <FormSection title={t('detail.attachments')} isInitial={section === 'attachments'}>
+          <AttachmentsField picker={picker} isMenuInitiallyOpen={section === 'attachments'} />
+        </FormSection>
+        <FormSection title={t('detail.relatedLinks')} isInitial={section === 'relatedLinks'}>
+          <RelatedLinksField />
+        </FormSection>
         <Section title={t('saves.purposeTitle')}>
           <PurposeField />
         </Section>
@@ -92,7 +106,7 @@ export const SaveEditor = ({ save, incomingSave }: SaveEditorProps): ReactElemen
           <TopicsField />
         </Section>
         <Section title={t('filters.criterion.type')}>
-          <ContentTypeField />
+          <ContentTypeField storedType={save.contentType} />
         </Section>
       </ScrollScreen>
     </FormProvider>
