@@ -49,3 +49,8 @@ export interface TryEntrySummary extends TryEntry, SaveHeadline {
 export interface TryListMembership extends TryEntry {
   tryListName: string;
 }
+
+export interface TryListContent {
+  tryList: TryListSummary;
+  entries: TryEntrySummary[];
+}

@@ -141,6 +141,7 @@ const NamePicker = (props: NamePickerSheetProps): ReactElement => {
 /** A searchable, virtualised list of names. */
 export const NamePickerSheet = (props: NamePickerSheetProps): ReactElement => (
   <ModalSheet isTall onClose={props.onClose}>
-    <NamePicker {...props} />
+    {/* The key resets the search text and scroll offset when the source changes. */}
+    <NamePicker key={props.searchLabel} {...props} />
   </ModalSheet>
 );

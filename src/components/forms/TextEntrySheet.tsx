@@ -11,6 +11,7 @@ import { useConfirmation } from '@/hooks/app/useConfirmation';
 
 interface TextEntrySheetProps {
   title: string;
+  message?: string;
   initialText: string;
   schema: z.ZodString;
   fieldProps: TextFieldProps;
@@ -45,6 +46,7 @@ const TextEntryForm = (props: TextEntryFormProps): ReactElement => {
     <View className="gap-3">
       <SheetHeader
         title={props.title}
+        message={props.message}
         action={{ label: t('common.cancel'), onPress: props.onClose }}
       />
       <TextField

@@ -8,7 +8,7 @@ import type { Topic } from '@/types/topic';
 
 interface NewTopicSheetProps extends Pick<NameSheetProps, 'initialName' | 'validateName'> {
   /** Receives the new Topic, or the existing one that has this name. */
-  onCreate?: (topic: Topic) => void;
+  onCreate: (topic: Topic) => void;
   onClose: () => void;
 }
 
@@ -22,7 +22,7 @@ export const NewTopicSheet = ({
 
   const handleCreated = (topic: Topic): void => {
     onClose();
-    onCreate?.(topic);
+    onCreate(topic);
   };
 
   return (

@@ -1,7 +1,7 @@
 import { addSavesToTopic, removeSaveFromTopic } from '@/database/saveTopicRepository';
 import { deleteTopic, renameTopic, reorderTopics } from '@/database/topicRepository';
 import { useVaultMutation, type VaultMutation } from '@/hooks/data/useVaultMutation';
-import type { SaveTopic } from '@/types/topic';
+import type { TopicSummary } from '@/types/topic';
 
 export function useRenameTopic(topicId: string): VaultMutation<string> {
   return useVaultMutation(({ database }, name) =>
@@ -17,8 +17,13 @@ export function useDeleteTopic(): VaultMutation<string> {
   );
 }
 
-export function useReorderTopics(): VaultMutation<readonly string[]> {
-  return useVaultMutation(({ database }, topicIds) => reorderTopics(database, topicIds));
+export function useReorderTopics(): VaultMutation<TopicSummary[]> {
+  return useVaultMutation(({ database }, topics) =>
+    reorderTopics(
+      database,
+      topics.map(topic => topic.id)
+    )
+  );
 }
 
 export function useAddSavesToTopic(saveIds: readonly string[]): VaultMutation<string, number> {
@@ -27,8 +32,8 @@ export function useAddSavesToTopic(saveIds: readonly string[]): VaultMutation<st
   );
 }
 
-export function useRemoveSaveFromTopic(): VaultMutation<SaveTopic> {
-  return useVaultMutation(({ database }, { topicId, saveId }) =>
+export function useRemoveSaveFromTopic(saveId: string): VaultMutation<string> {
+  return useVaultMutation(({ database }, topicId) =>
     database.runInTransaction(transaction => removeSaveFromTopic(transaction, topicId, saveId))
   );
 }

@@ -3,23 +3,18 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { listTryEntries, listTryListMemberships } from '@/database/tryEntryRepository';
 import { findTryListSummary, listTryListSummaries } from '@/database/tryListRepository';
 import { useVaultQuery } from '@/hooks/data/useVaultQuery';
-import type { TryEntrySummary, TryListMembership, TryListSummary } from '@/types/tryList';
-
-interface TryListContent {
-  /** Null when the list has been deleted. */
-  tryList: TryListSummary | null;
-  entries: TryEntrySummary[];
-}
+import type { TryListContent, TryListMembership, TryListSummary } from '@/types/tryList';
 
 export function useTryListSummaries(): UseQueryResult<TryListSummary[]> {
   return useVaultQuery(['tryListSummaries'], ({ database }) => listTryListSummaries(database));
 }
 
-export function useTryListContent(tryListId: string): UseQueryResult<TryListContent> {
-  return useVaultQuery(['tryListContent', tryListId], async ({ database }) => ({
-    tryList: await findTryListSummary(database, tryListId),
-    entries: await listTryEntries(database, tryListId),
-  }));
+/** The data is null when the list has been deleted. */
+export function useTryListContent(tryListId: string): UseQueryResult<TryListContent | null> {
+  return useVaultQuery(['tryListContent', tryListId], async ({ database }) => {
+    const tryList = await findTryListSummary(database, tryListId);
+    return tryList && { tryList, entries: await listTryEntries(database, tryListId) };
+  });
 }
 
 export function useTryListMemberships(saveId: string): UseQueryResult<TryListMembership[]> {
