@@ -115,7 +115,7 @@ const INITIAL_SCHEMA = `
 
   -- One row for each save, with rowid = save.searchRowId, written by reindexSaves.
   CREATE VIRTUAL TABLE saveSearch USING fts5 (
-    title, note, takeaway, checklist, moments, topics, source, results,
+    title, note, takeaway, checklist, moments, topics, source, results, titleInitials, bodyInitials,
     tokenize = 'trigram remove_diacritics 1'
   );
 `;

@@ -1,8 +1,8 @@
 import type { SqlExecutor } from '@/types/sql';
-import { groupByKey } from '@/utils/collections/groupByKey';
 import { splitIntoBatches } from '@/utils/collections/splitIntoBatches';
-import { buildIndexText, listJoinedSpellings } from '@/utils/search/indexText';
-import type { SearchFieldName } from '@/utils/search/searchTypes';
+import { buildIndexText, buildInitialsText, listJoinedSpellings } from '@/utils/search/indexText';
+import type { SearchField, SearchFieldName } from '@/utils/search/searchTypes';
+import { extractSearchWords } from '@/utils/text/extractSearchWords';
 
 import { buildJsonInsert, IN_JSON_ARRAY, ROW_BATCH_SIZE } from './rows';
 import { listSearchDocuments, type SearchDocument } from './searchDocumentRepository';
@@ -20,19 +20,31 @@ const COLUMN_BY_FIELD: Record<SearchFieldName, string> = {
   result: 'results',
 };
 
-const SEARCH_COLUMNS = [...new Set(Object.values(COLUMN_BY_FIELD))];
+const BODY_COLUMNS = [...new Set(Object.values(COLUMN_BY_FIELD))].filter(name => name !== 'title');
+const INDEX_COLUMNS = ['rowid', 'titleInitials', 'bodyInitials', 'title', ...BODY_COLUMNS];
+const INSERT_INDEX_ROWS = `INSERT OR REPLACE ${buildJsonInsert('saveSearch', INDEX_COLUMNS)}`;
 
-const INSERT_INDEX_ROWS = `INSERT OR REPLACE ${buildJsonInsert('saveSearch', ['rowid', ...SEARCH_COLUMNS])}`;
+function extractColumnWords(fields: readonly SearchField[], column: string): string[] {
+  const text = fields
+    .filter(field => COLUMN_BY_FIELD[field.name] === column)
+    .map(field => field.text)
+    .join(' ');
+  // A host is not one word: joined, `youtube.com` would match `eco`.
+  const joinedSpellings = column === 'source' ? [] : listJoinedSpellings(text);
+  // Ranking ignores how often a word occurs, so repeats would only enlarge the index.
+  return [...new Set(extractSearchWords([text, ...joinedSpellings].join(' ')))];
+}
 
 function buildIndexRow({ searchRowId, fields }: SearchDocument): (number | string)[] {
-  const fieldsByColumn = groupByKey(fields, field => COLUMN_BY_FIELD[field.name]);
-  const columnTexts = SEARCH_COLUMNS.map(column => {
-    const texts = fieldsByColumn.get(column)?.map(field => field.text) ?? [];
-    // A host is not one word: joined, `youtube.com` would match `eco`.
-    const joinedSpellings = column === 'source' ? [] : texts.flatMap(listJoinedSpellings);
-    return buildIndexText([...texts, ...joinedSpellings]);
-  });
-  return [searchRowId, ...columnTexts];
+  const titleWords = extractColumnWords(fields, 'title');
+  const bodyWordLists = BODY_COLUMNS.map(column => extractColumnWords(fields, column));
+  return [
+    searchRowId,
+    buildInitialsText(titleWords),
+    buildInitialsText(bodyWordLists.flat()),
+    buildIndexText(titleWords),
+    ...bodyWordLists.map(buildIndexText),
+  ];
 }
 
 /** Rebuilds the index rows of `saveIds`. Every write to searchable text ends with this call. */

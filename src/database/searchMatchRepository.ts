@@ -3,13 +3,7 @@ import type { SqlExecutor } from '@/types/sql';
 import { buildMatchExpression, buildRankExpressions } from '@/utils/search/matchExpressions';
 
 import { buildFilterCondition } from './buildFilterCondition';
-import type { PageCursor } from './saveSummaryRepository';
-
-/** A matching save's sort key. The last match of a page is the cursor of the next page. */
-export interface SearchMatch extends PageCursor {
-  /** An index into the result of buildRankExpressions. */
-  rank: number;
-}
+import { selectValues } from './rows';
 
 export interface MatchCounts {
   matchCount: number;
@@ -41,28 +35,23 @@ export async function countMatches(
   return { matchCount: totalCount - hiddenArchivedCount, hiddenArchivedCount };
 }
 
-/** Returns up to `limit` matches that follow `cursor`, by rank and then newest first. */
-export async function listMatches(
+/** Returns the ids of the best `limit` matches. Of two equal matches, the one added later is first. */
+export async function listMatchingSaveIds(
   executor: SqlExecutor,
   terms: readonly string[],
   filter: SaveFilter,
-  { cursor, limit }: { cursor: SearchMatch | null; limit: number }
-): Promise<SearchMatch[]> {
+  limit: number
+): Promise<string[]> {
   const condition = buildFilterCondition(filter);
-  const matches: SearchMatch[] = [];
+  // FTS5 yields this order itself, so each statement stops after `limit` rows.
+  const sql = `SELECT id AS value ${FROM_MATCHES} AND ${condition.sql}
+    ORDER BY saveSearch.rowid DESC LIMIT ?`;
+  const saveIds = new Set<string>();
 
-  for (const [rank, expression] of buildRankExpressions(terms).entries()) {
-    if (matches.length === limit) break;
-    if (cursor && rank < cursor.rank) continue;
-
-    const cursorParameters = rank === cursor?.rank ? [cursor.createdAt, cursor.id] : [];
-    const cursorSql = cursorParameters.length > 0 ? 'AND (createdAt, id) < (?, ?)' : '';
-    const rows = await executor.selectAll<PageCursor>(
-      `SELECT createdAt, id ${FROM_MATCHES} AND ${condition.sql} ${cursorSql}
-       ORDER BY createdAt DESC, id DESC LIMIT ?`,
-      [expression, ...condition.parameters, ...cursorParameters, limit - matches.length]
-    );
-    matches.push(...rows.map(row => ({ ...row, rank })));
+  for (const expression of buildRankExpressions(terms)) {
+    if (saveIds.size >= limit) break;
+    const parameters = [expression, ...condition.parameters, limit];
+    for (const saveId of await selectValues<string>(executor, sql, parameters)) saveIds.add(saveId);
   }
-  return matches;
+  return [...saveIds].slice(0, limit);
 }

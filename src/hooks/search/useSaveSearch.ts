@@ -6,7 +6,6 @@ import {
 } from '@tanstack/react-query';
 
 import { useServices } from '@/context/ServicesContext';
-import type { SearchMatch } from '@/database/searchMatchRepository';
 import { VAULT_QUERY_KEY } from '@/hooks/data/useVaultQuery';
 import { type SearchPage, searchSaves } from '@/services/search/searchSaves';
 import type { SaveFilter } from '@/types/saveFilter';
@@ -31,11 +30,10 @@ export function useSaveSearch(
 
   return useInfiniteQuery({
     queryKey: [VAULT_QUERY_KEY, 'search', trimmedQuery, filter],
-    queryFn: ({ pageParam }: { pageParam: SearchMatch | null }) =>
-      searchSaves(services, trimmedQuery, filter, pageParam),
+    queryFn: ({ pageParam }) => searchSaves(services, trimmedQuery, filter, pageParam),
     enabled: trimmedQuery !== '',
-    initialPageParam: null,
-    getNextPageParam: page => page.nextCursor,
+    initialPageParam: 0,
+    getNextPageParam: page => page.nextOffset,
     select: mergePages,
     placeholderData: keepPreviousData,
   });

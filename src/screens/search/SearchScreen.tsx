@@ -1,1 +1,68 @@
-export const SearchScreen = (): null => null;
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BackButton } from '@/components/ui/BackButton';
+import { TextField } from '@/components/ui/TextField';
+import { useRecordSearch } from '@/hooks/search/useRecentSearches';
+import { createFilterStore } from '@/store/filterStore';
+import { DEFAULT_SAVE_FILTER } from '@/types/saveFilter';
+import { MAX_QUERY_LENGTH } from '@/utils/search/parseSearchTerms';
+
+import { RecentSearches } from './RecentSearches';
+import { ResultList } from './ResultList';
+import { SearchFilterBar } from './SearchFilterBar';
+import { useSearchScrollProps } from './useSearchScrollProps';
+
+export const SearchScreen = (): ReactElement => {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const scrollProps = useSearchScrollProps();
+  const { mutate: recordSearch } = useRecordSearch();
+  const [filterStore] = useState(() => createFilterStore(DEFAULT_SAVE_FILTER));
+  const [query, setQuery] = useState('');
+  const hasQuery = query.trim() !== '';
+
+  const handleSubmit = (): void => {
+    if (hasQuery) recordSearch(query);
+  };
+  const handleSelectRecent = (recentQuery: string): void => {
+    Keyboard.dismiss();
+    setQuery(recentQuery);
+    recordSearch(recentQuery);
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top }}>
+      <View className="flex-row items-center pl-1 pr-4 pt-1">
+        <BackButton />
+        <View className="flex-1">
+          <TextField
+            autoFocus
+            icon="search-outline"
+            label={t('vault.search')}
+            placeholder={t('vault.searchPlaceholder')}
+            value={query}
+            maxLength={MAX_QUERY_LENGTH}
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="search"
+            onChangeText={setQuery}
+            onClear={() => setQuery('')}
+            onSubmitEditing={handleSubmit}
+          />
+        </View>
+      </View>
+      <SearchFilterBar filterStore={filterStore} />
+      {hasQuery ? (
+        <ResultList query={query} filterStore={filterStore} />
+      ) : (
+        <ScrollView {...scrollProps}>
+          <RecentSearches onSelect={handleSelectRecent} />
+        </ScrollView>
+      )}
+    </KeyboardAvoidingView>
+  );
+};

@@ -2,9 +2,8 @@ import { getSaveSummaries } from '@/database/saveSummaryRepository';
 import { listSearchDocuments } from '@/database/searchDocumentRepository';
 import {
   countMatches,
-  listMatches,
+  listMatchingSaveIds,
   type MatchCounts,
-  type SearchMatch,
 } from '@/database/searchMatchRepository';
 import type { Services } from '@/services/Services';
 import type { SaveFilter } from '@/types/saveFilter';
@@ -14,20 +13,21 @@ import { buildTermPattern } from '@/utils/search/buildTermPattern';
 import { parseSearchTerms } from '@/utils/search/parseSearchTerms';
 import type { SearchResult } from '@/utils/search/searchTypes';
 
-export const SEARCH_PAGE_SIZE = 30;
+/** At least two screens of results. Each keystroke loads and highlights this many. */
+export const SEARCH_PAGE_SIZE = 20;
 
 /** The counts cover every match, not only the page's `results`. */
 export interface SearchPage extends MatchCounts {
   results: SearchResult[];
   /** Null on the last page. */
-  nextCursor: SearchMatch | null;
+  nextOffset: number | null;
 }
 
 const EMPTY_PAGE: SearchPage = {
   results: [],
   matchCount: 0,
   hiddenArchivedCount: 0,
-  nextCursor: null,
+  nextOffset: null,
 };
 
 async function loadResults(
@@ -47,26 +47,24 @@ async function loadResults(
   });
 }
 
-/** Returns the page of results for `query` that follows `cursor`; the first when it is null. */
+/** Returns the page of results for `query` that starts at `offset`. */
 export async function searchSaves(
   { database }: Pick<Services, 'database'>,
   query: string,
   filter: SaveFilter,
-  cursor: SearchMatch | null = null
+  offset = 0
 ): Promise<SearchPage> {
   const terms = parseSearchTerms(query);
   if (terms.length === 0) return EMPTY_PAGE;
 
   return database.runInTransaction(async transaction => {
     const counts = await countMatches(transaction, terms, filter);
-    // With few matches, this limit skips the ranks that must be empty.
-    const limit = Math.min(SEARCH_PAGE_SIZE, counts.matchCount);
-    const matches = await listMatches(transaction, terms, filter, { cursor, limit });
-    const saveIds = matches.map(match => match.id);
+    const endOffset = Math.min(offset + SEARCH_PAGE_SIZE, counts.matchCount);
+    const saveIds = await listMatchingSaveIds(transaction, terms, filter, endOffset);
     return {
       ...counts,
-      results: await loadResults(transaction, saveIds, terms),
-      nextCursor: matches[SEARCH_PAGE_SIZE - 1] ?? null,
+      results: await loadResults(transaction, saveIds.slice(offset), terms),
+      nextOffset: endOffset < counts.matchCount ? endOffset : null,
     };
   });
 }

@@ -4,7 +4,7 @@ import { TOKEN_PATTERN } from './indexText';
 import type { TextSegment } from './searchTypes';
 
 /** More tokens than the lines of a result can show. */
-const MAX_TRAILING_TOKEN_COUNT = 30;
+const MAX_TOKEN_COUNT = 25;
 
 const ELLIPSIS = '…';
 
@@ -65,13 +65,16 @@ export function buildExcerpt(
 ): TextSegment[] {
   const tokens: string[] = text.match(TOKEN_PATTERN) ?? [];
   const firstMatchIndex = tokens.findIndex(token => findMatchRanges(token, patterns).length > 0);
-  const endIndex = firstMatchIndex + 1 + MAX_TRAILING_TOKEN_COUNT;
-  const keptTokens = endIndex < tokens.length ? [...tokens.slice(0, endIndex), ELLIPSIS] : tokens;
+  const startIndex = Math.max(0, firstMatchIndex);
+  const endIndex = startIndex + MAX_TOKEN_COUNT;
+  const endMarks = endIndex < tokens.length ? [ELLIPSIS] : [];
+  const segments = splitIntoSegments(
+    [...tokens.slice(startIndex, endIndex), ...endMarks],
+    patterns
+  );
+  if (firstMatchIndex === -1) return segments;
 
-  const segments = splitIntoSegments(keptTokens, patterns);
-  const [leadingSegment] = segments;
-  if (firstMatchIndex !== -1 && leadingSegment?.isMatch === false) {
-    leadingSegment.text = truncateStart(leadingSegment.text, maxLeadingLength);
-  }
-  return segments;
+  const tokenPrefix = segments[0]?.isMatch ? '' : segments.shift()?.text;
+  const leadingText = [...tokens.slice(0, startIndex), tokenPrefix].join(' ');
+  return [{ text: truncateStart(leadingText, maxLeadingLength), isMatch: false }, ...segments];
 }

@@ -1,8 +1,3 @@
-import { extractSearchWords } from '@/utils/text/extractSearchWords';
-
-/** Precedes each indexed word, so that even its first letter forms a trigram that marks a start. */
-export const WORD_START_MARKER = '  ';
-
 const TRIGRAM_LENGTH = 3;
 
 /** Matches the punctuation inside `Node.js`, `Wi-Fi` and `don’t`. */
@@ -24,6 +19,13 @@ export function listJoinedSpellings(text: string): string[] {
     .map(token => token.replace(JOINER_PATTERN, ''));
 }
 
-export function buildIndexText(texts: readonly string[]): string {
-  return ['', ...extractSearchWords(texts.join(' '))].join(WORD_START_MARKER);
+/** Each word gets a leading space, so that a query can tell the start of a word from its middle. */
+export function buildIndexText(words: readonly string[]): string {
+  return ['', ...words].join(' ');
+}
+
+/** Pads each distinct first letter of `words` to a trigram, which a one-letter term can look up. */
+export function buildInitialsText(words: readonly string[]): string {
+  const initials = new Set(words.map(([initial]) => initial));
+  return ['', ...initials].join('  ');
 }

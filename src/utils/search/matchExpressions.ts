@@ -1,8 +1,11 @@
-import { isShortTerm, WORD_START_MARKER } from './indexText';
+import { buildIndexText, buildInitialsText, isShortTerm } from './indexText';
+
+const TITLE_COLUMNS = '{title titleInitials}';
 
 // A term holds no quotation mark, so quoting it is enough to keep FTS5 from parsing it as syntax.
 function buildWordStartPhrase(term: string): string {
-  return `"${WORD_START_MARKER}${term}"`;
+  const isOneLetter = [...term].length === 1;
+  return `"${isOneLetter ? buildInitialsText([term]) : buildIndexText([term])}"`;
 }
 
 function buildPhrase(term: string): string {
@@ -15,24 +18,19 @@ export function buildMatchExpression(terms: readonly string[]): string {
 }
 
 /**
- * Partitions the matches of `terms` into FTS5 expressions, most relevant first: title before other
- * fields, and the start of a word before its middle. Unlike bm25, this never ranks a note above a
- * title, and a page is read without scoring every match.
+ * Returns FTS5 expressions for subsets of the matches of `terms`, most relevant first: title before
+ * other fields, and the start of a word before its middle. The last one selects every match. Unlike
+ * bm25, this never ranks a note above a title, and reads a page without scoring every match.
  */
 export function buildRankExpressions(terms: readonly string[]): string[] {
   const allTerms = buildMatchExpression(terms);
   const allWordStarts = terms.map(buildWordStartPhrase).join(' AND ');
-  const anyTerm = terms.map(buildPhrase).join(' OR ');
-  const conditions = [
-    ...new Set([
-      `title : (${allWordStarts})`,
-      `title : (${allTerms})`,
-      ...(terms.length > 1 ? [`${allTerms} AND title : (${anyTerm})`] : []),
-      allWordStarts,
-      allTerms,
-    ]),
+  const anyTermInTitle = `${TITLE_COLUMNS} : (${terms.map(buildPhrase).join(' OR ')})`;
+  const expressions = [
+    `${TITLE_COLUMNS} : (${allWordStarts})`,
+    terms.length === 1 ? anyTermInTitle : `${allTerms} AND ${anyTermInTitle}`,
+    allWordStarts,
+    allTerms,
   ];
-  return conditions.map(
-    (condition, rank) => `(${[condition, ...conditions.slice(0, rank)].join(') NOT (')})`
-  );
+  return [...new Set(expressions)];
 }

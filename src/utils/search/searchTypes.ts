@@ -29,6 +29,8 @@ export interface FieldMatch extends Omit<SearchField, 'text'> {
   segments: TextSegment[];
 }
 
+export type MomentMatch = Required<FieldMatch>;
+
 export interface SearchResult {
   save: SaveSummary;
   titleSegments: TextSegment[];
