@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
+import { TextButton } from '@/components/ui/TextButton';
+import { TintedView } from '@/components/ui/TintedView';
 import { useServices } from '@/context/ServicesContext';
 
 interface PermissionBannerProps {
@@ -14,16 +16,15 @@ export const PermissionBanner = ({ title, message }: PermissionBannerProps): Rea
   const { t } = useTranslation();
   const { linkOpener } = useServices();
 
+  // Banner's own action sits beside the text, which leaves too little width on a small phone.
   return (
-    <Banner
-      tone="warning"
-      icon="lock-closed"
-      title={title}
-      message={message}
-      action={{
-        label: t('attachments.openSettings'),
-        onPress: () => void linkOpener.openSystemSettings(),
-      }}
-    />
+    <TintedView tone="warning" className="rounded-button">
+      <Banner tone="warning" icon="lock-closed" title={title} message={message} />
+      <TextButton
+        label={t('attachments.openSettings')}
+        onPress={() => void linkOpener.openSystemSettings()}
+        className="-mt-4 ml-10 self-start"
+      />
+    </TintedView>
   );
 };

@@ -18,11 +18,17 @@ interface RelatedLinkRowProps {
 
 export const RelatedLinkRow = ({ index, onRemove }: RelatedLinkRowProps): ReactElement => {
   const { t } = useTranslation();
-  const { control, setFocus } = useFormContext<EditSaveValues>();
+  const { control, setFocus, trigger } = useFormContext<EditSaveValues>();
   const url = useController({ control, name: `relatedLinks.${index}.url` });
   const label = useController({ control, name: `relatedLinks.${index}.label` });
   const { ref: urlRef, ...urlField } = url.field;
   const { ref: labelRef, ...labelField } = label.field;
+
+  const handleLabelChange = (text: string): void => {
+    labelField.onChange(splitLines(text).join(' '));
+    // A missing URL stops being an error when the label is cleared too.
+    if (url.fieldState.error) void trigger(urlField.name);
+  };
 
   return (
     <RemovableRow
@@ -54,7 +60,7 @@ export const RelatedLinkRow = ({ index, onRemove }: RelatedLinkRowProps): ReactE
           label={t('edit.linkLabel')}
           placeholder={t('edit.linkLabelPlaceholder')}
           value={labelField.value}
-          onChangeText={text => labelField.onChange(splitLines(text).join(' '))}
+          onChangeText={handleLabelChange}
           onBlur={labelField.onBlur}
         />
       </View>

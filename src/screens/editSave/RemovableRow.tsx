@@ -17,7 +17,7 @@ export const RemovableRow = ({
   onRemove,
   children,
 }: RemovableRowProps): ReactElement => (
-  <View className="py-1">
+  <View className="py-1.5">
     <View className="flex-row items-start pr-0.5">
       {children}
       <IconButton

@@ -19,7 +19,22 @@ function trimSeparators(text: string): string {
   return text.replace(OUTER_SEPARATOR_PATTERN, '');
 }
 
+function buildChapters(time: string, label = ''): Chapter[] {
+  const seconds = parseTimestamp(time);
+  return seconds === null ? [] : [{ seconds, label }];
+}
+
+/** Only the first time counts, so that `1:35 A 1:15 brew ratio` keeps its whole label. */
 function parseChapterLine(line: string): Chapter[] {
+  const match = CHAPTER_TIME_PATTERN.exec(line);
+  if (!match?.[1]) return [];
+
+  const textBefore = trimSeparators(line.slice(0, match.index));
+  const textAfter = trimSeparators(line.slice(match.index + match[0].length));
+  return buildChapters(match[1], textAfter || textBefore);
+}
+
+function parseJoinedChapters(line: string): Chapter[] {
   // Splitting at a capture group alternates text and times: [text, time, text, …, time, text].
   const segments = line.split(CHAPTER_TIME_PATTERN);
   const times = segments.filter((_, index) => index % 2 === 1);
@@ -27,16 +42,14 @@ function parseChapterLine(line: string): Chapter[] {
   const doLabelsPrecedeTimes = texts[0] !== '' && texts.at(-1) === '';
   const labels = doLabelsPrecedeTimes ? texts : texts.slice(1);
 
-  return times.flatMap((time, index) => {
-    const seconds = parseTimestamp(time);
-    return seconds === null ? [] : [{ seconds, label: labels[index] ?? '' }];
-  });
+  return times.flatMap((time, index) => buildChapters(time, labels[index]));
 }
 
 /**
- * Returns the chapters in a video description, written as `0:00 Intro` or `Intro 0:00`. A line can
- * hold several, because a single-line input replaces pasted line breaks with spaces.
+ * Returns the chapters in a video description, written as `0:00 Intro` or `Intro 0:00`. They can
+ * all be on one line, because a single-line input replaces pasted line breaks with spaces.
  */
 export function parseChapterList(text: string): Chapter[] {
-  return text.split('\n').flatMap(parseChapterLine);
+  const lines = text.split('\n').filter(line => CHAPTER_TIME_PATTERN.test(line));
+  return lines.flatMap(lines.length === 1 ? parseJoinedChapters : parseChapterLine);
 }
