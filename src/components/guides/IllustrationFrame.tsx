@@ -25,7 +25,7 @@ export const IllustrationFrame = ({ children }: PropsWithChildren): ReactElement
     >
       <GradientFill />
       <View
-        className="absolute gap-3"
+        className="pointer-events-none absolute gap-3"
         style={{ width: CONTENT_WIDTH, transform: [{ scale }] }}
         onLayout={event => setContentHeight(event.nativeEvent.layout.height)}
       >

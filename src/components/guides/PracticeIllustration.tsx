@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PurposeBadge } from '@/components/saves/PurposeBadge';
+import { formatPercent } from '@/components/tryLists/formatProgress';
+import { OutcomeBar } from '@/components/tryLists/OutcomeBar';
+import { OUTCOME_STYLES } from '@/components/tryLists/tryListStyles';
+import { Badge } from '@/components/ui/Badge';
 import { IconTile } from '@/components/ui/IconTile';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Typography } from '@/components/ui/Typography';
 
 import { FloatingCard } from './FloatingCard';
@@ -16,9 +18,10 @@ const ENTRIES = [
   { recipeId: 'onions', outcome: 'Planned' },
 ] as const;
 
+const OUTCOME_COUNTS = { Worked: 1, Tried: 1, Planned: 1, DidntWork: 0, Skipped: 0 };
+
 export const PracticeIllustration = (): ReactElement => {
   const { t } = useTranslation();
-  const tryListName = t('guides.examples.tryList');
 
   return (
     <FloatingCard>
@@ -26,14 +29,21 @@ export const PracticeIllustration = (): ReactElement => {
         <View className="flex-row items-center gap-3">
           <IconTile icon="flask" tone="success" />
           <Typography variant="heading" numberOfLines={1} className="flex-1">
-            {tryListName}
+            {t('guides.examples.tryList')}
+          </Typography>
+          <Typography weight="semibold" color="success">
+            {formatPercent(t, OUTCOME_COUNTS)}
           </Typography>
         </View>
-        <ProgressBar label={tryListName} fraction={2 / 3} />
+        <OutcomeBar outcomeCounts={OUTCOME_COUNTS} />
       </View>
-      {ENTRIES.map(({ recipeId }) => (
+      {ENTRIES.map(({ recipeId, outcome }) => (
         <RecipeRow key={recipeId} recipeId={recipeId}>
-          <PurposeBadge purpose="Try" />
+          <Badge
+            label={t(`tryLists.outcome.${outcome}`)}
+            tone={OUTCOME_STYLES[outcome].tone}
+            icon={OUTCOME_STYLES[outcome].icon}
+          />
         </RecipeRow>
       ))}
     </FloatingCard>

@@ -19,7 +19,7 @@ export const TrialCard = (): ReactElement => {
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 overflow-hidden rounded-card px-3.5 py-3">
       <GradientFill />
-      <View className="grow basis-32 gap-0.5">
+      <View className="grow basis-40 gap-0.5">
         <Typography variant="heading" color="white">
           {t(`settings.trial.${status.kind}Title`, { count: dayCount })}
         </Typography>
