@@ -1,5 +1,5 @@
 import type { SkippedRow } from '@/services/bookmarks/bookmarkTypes';
-import { readBookmarkFiles } from '@/services/bookmarks/readBookmarkFiles';
+import type * as BookmarkReader from '@/services/bookmarks/readBookmarkFiles';
 import { convertPackagedSave } from '@/services/packages/convertPackagedSave';
 import { readPackage } from '@/services/packages/readPackage';
 import type { Services } from '@/services/Services';
@@ -33,6 +33,10 @@ async function readBookmarks(
   fileUris: string[],
   reportProgress: ReportProgress
 ): Promise<ImportContent> {
+  // Loaded on demand, so that start-up does not evaluate the text decoders and parsers.
+  const {
+    readBookmarkFiles,
+  }: typeof BookmarkReader = require('@/services/bookmarks/readBookmarkFiles');
   const { saves, skippedRows } = await readBookmarkFiles(services, fileUris, reportProgress);
   const foldedSaves = foldRepeatedLinks(saves);
   const repeatedLinkCount = saves.length - foldedSaves.length;

@@ -1,0 +1,95 @@
+import '@test/support/preloadTextDecoders';
+
+import { MAX_BOOKMARK_FILE_BYTES } from '@/constants/limits';
+import { createTestDevice } from '@test/support/createTestDevice';
+import { insertTestSave } from '@test/support/testRows';
+import {
+  buildZip,
+  readFixture,
+  setManifestValue,
+  stageImportContent,
+} from '@test/support/transferFiles';
+
+const PACKAGE = readFixture('package-v1.zip');
+
+test('the picked file is left untouched', async () => {
+  const device = await createTestDevice();
+
+  await stageImportContent(device, PACKAGE);
+
+  expect(await device.fileSystem.readBytes(device.pickers.pickedFiles[0]!.uri)).toEqual(PACKAGE);
+});
+
+test('a duplicate is paired with the oldest save of its link', async () => {
+  const device = await createTestDevice();
+  const oldestSave = await insertTestSave(device, {
+    url: 'https://example.com/borshch',
+    createdAt: 1,
+  });
+  await insertTestSave(device, { url: 'https://example.com/borshch/', createdAt: 2 });
+
+  const { duplicates } = await stageImportContent(device, PACKAGE);
+
+  expect(duplicates).toMatchObject([{ existingSave: { id: oldestSave.id } }]);
+});
+
+test('the duplicate key is derived from the link, not read from the file', async () => {
+  const device = await createTestDevice();
+  const { normalizedUrl } = await insertTestSave(device);
+  const content = setManifestValue(PACKAGE, 'saves.0.normalizedUrl', normalizedUrl);
+
+  expect((await stageImportContent(device, content)).duplicates).toEqual([]);
+});
+
+test('repeated links of a bookmark file fold into one save with all of their Topics and notes', async () => {
+  const csv = [
+    'url,tags,note',
+    'https://example.com/dal,Dinner,Soak overnight',
+    'https://example.com/naan,,',
+    'https://example.com/dal/?utm_source=mail,Vegan,Add lime',
+  ].join('\n');
+
+  expect(await stageImportContent(await createTestDevice(), csv)).toMatchObject({
+    kind: 'bookmarks',
+    repeatedLinkCount: 1,
+    saves: [
+      { topicNames: ['Dinner', 'Vegan'], note: 'Soak overnight\n\nAdd lime' },
+      { url: 'https://example.com/naan' },
+    ],
+  });
+});
+
+test('every CSV and HTML part of another product’s zip is read', async () => {
+  const content = buildZip({
+    'manifest.json': '{"name":"Another product"}',
+    'my export/part_000000.csv': 'title,url\nDal,https://example.com/dal',
+    'my export/закладки.HTML': '<DL><DT><A HREF="https://example.com/naan">Naan</A></DL>',
+    '__MACOSX/my export/._part_000000.csv': new Uint8Array([0, 5, 0xff]),
+  });
+
+  const { saves } = await stageImportContent(await createTestDevice(), content);
+
+  expect(saves.map(save => save.personalTitle)).toEqual(['Dal', 'Naan']);
+});
+
+test('a zip without a manifest or bookmarks is an unsupported format', async () => {
+  const content = buildZip({ 'xl/workbook.xml': '<workbook/>' });
+
+  await expect(stageImportContent(await createTestDevice(), content)).rejects.toMatchObject({
+    reason: 'unsupportedFormat',
+  });
+});
+
+test('bookmark parts that together exceed the size limit are not extracted', async () => {
+  const device = await createTestDevice();
+  jest.spyOn(device.zipArchiver, 'listEntries').mockResolvedValue([
+    { path: 'a.csv', uncompressedBytes: MAX_BOOKMARK_FILE_BYTES },
+    { path: 'b.csv', uncompressedBytes: 1 },
+  ]);
+  const extractEntries = jest.spyOn(device.zipArchiver, 'extractEntries');
+
+  await expect(stageImportContent(device, buildZip({ 'a.csv': '' }))).rejects.toMatchObject({
+    reason: 'fileTooLarge',
+  });
+  expect(extractEntries).not.toHaveBeenCalled();
+});
