@@ -10,7 +10,6 @@ interface LinkActions {
   openLink: (url: string, onOpened?: () => void) => void;
   openInSystemBrowser: (url: string) => void;
   shareLink: (url: string) => void;
-  reportOpenError: () => void;
 }
 
 /** Each action reports its own failure in the snackbar. */
@@ -53,6 +52,5 @@ export function useLinkActions(): LinkActions {
     shareLink(url) {
       services.shareMenu.shareUrl(url).catch(() => reportError(t('opening.shareError')));
     },
-    reportOpenError,
   };
 }

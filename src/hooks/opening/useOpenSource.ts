@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '@/context/ServicesContext';
 import { useSnackbar } from '@/hooks/app/useSnackbar';
 import { useVaultMutation } from '@/hooks/data/useVaultMutation';
+import { useVaultRead } from '@/hooks/data/useVaultRead';
 import { getSourceUrl } from '@/services/opening/getSourceUrl';
 import { recordOpenEvent } from '@/services/opening/recordOpenEvent';
 
@@ -11,9 +11,9 @@ import { useLinkActions } from './useLinkActions';
 /** Returns a function that opens a save's source, then logs the opening and sets Viewed. */
 export function useOpenSource(): (saveId: string, momentId?: string | null) => void {
   const { t } = useTranslation();
-  const services = useServices();
+  const readVault = useVaultRead();
   const showSnackbar = useSnackbar();
-  const { openLink, reportOpenError } = useLinkActions();
+  const { openLink } = useLinkActions();
   const { mutate: recordEvent } = useVaultMutation(recordOpenEvent, { isAllowedWhenLocked: true });
 
   const reportRecordError = (): void =>
@@ -22,6 +22,9 @@ export function useOpenSource(): (saveId: string, momentId?: string | null) => v
   return (saveId, momentId = null) => {
     const source = { saveId, momentId };
     const handleOpened = (): void => recordEvent(source, { onError: reportRecordError });
-    getSourceUrl(services, source).then(url => openLink(url, handleOpened), reportOpenError);
+    readVault(
+      services => getSourceUrl(services, source),
+      url => openLink(url, handleOpened)
+    );
   };
 }

@@ -9,7 +9,7 @@ import { getBareHost } from '@/utils/links/getBareHost';
 import { parseHttpUrl } from '@/utils/links/parseHttpUrl';
 
 /** The width kept free on each side of the title; the native header does not constrain it. */
-const BUTTON_AREA_WIDTH = 72;
+const BUTTON_AREA_WIDTH = 76;
 
 interface BrowserHeaderProps {
   title: string;
@@ -23,7 +23,7 @@ const PageTitle = ({ title, url }: BrowserHeaderProps): ReactElement => {
   const host = parsedUrl && getBareHost(parsedUrl);
 
   return (
-    <View className="items-center" style={{ width: width - 2 * BUTTON_AREA_WIDTH }}>
+    <View className="items-center" style={{ maxWidth: width - 2 * BUTTON_AREA_WIDTH }}>
       {title !== '' && (
         <Typography weight="semibold" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {title}

@@ -45,7 +45,7 @@ export const GalleryImage = ({ image, isActive }: GalleryImageProps): ReactEleme
           accessibilityLabel={image.name}
           source={file.displayUri}
           contentFit="contain"
-          // Zooming needs the full resolution, which is too much memory for the neighbours too.
+          // Zooming needs the full resolution; adjacent images stay downscaled to save memory.
           allowDownscaling={!isActive}
           style={fitContainer(aspectRatio, windowSize)}
           onLoad={({ source }) => setAspectRatio(source.width / source.height)}

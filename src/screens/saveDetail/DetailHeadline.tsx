@@ -16,6 +16,7 @@ import { hasPreview } from '@/utils/saves/hasPreview';
 import { PreviewRetryCard } from './PreviewRetryCard';
 
 const IMAGE_FRAME = { aspectRatio: 2, borderRadius: 16 };
+const MAX_LARGE_TITLE_LENGTH = 100;
 
 export const DetailHeadline = ({ save }: { save: Save }): ReactElement => {
   const { t } = useTranslation();
@@ -40,7 +41,11 @@ export const DetailHeadline = ({ save }: { save: Save }): ReactElement => {
           <SaveByline save={save} />
           {save.purpose && <PurposeBadge purpose={save.purpose} />}
         </View>
-        <Typography variant="title" role="heading" selectable>
+        <Typography
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+          role="heading"
+          selectable
+        >
           {title}
         </Typography>
         {save.originalTitle !== null && save.originalTitle !== title && (

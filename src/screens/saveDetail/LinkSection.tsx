@@ -18,9 +18,9 @@ export const LinkSection = ({ save }: { save: Save }): ReactElement => {
     <Section title={t('detail.link')}>
       <Card>
         <ListRow
-          title={save.url}
-          subtitle={t('detail.savedOn', { date: formatDate(save.createdAt) })}
-          maxLineCount={2}
+          title={t('detail.savedOn', { date: formatDate(save.createdAt) })}
+          subtitle={save.url}
+          maxLineCount={3}
           trailing={
             <IconButton
               icon="share-outline"

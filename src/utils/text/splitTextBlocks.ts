@@ -1,8 +1,8 @@
 /**
- * Matches up to 1,000 characters that end at a line break or the end of the text, else at a space,
- * else anywhere: a whole short note, or the first paragraphs of a long one.
+ * Matches up to 1,000 characters that end with a non-empty line, else at a space, else anywhere:
+ * a whole short note, or the first paragraphs of a long one.
  */
-const TEXT_BLOCK_PATTERN = /[^]{1,1000}(?:\n|$)|[^]{1,1000}\s|[^]{1,1000}/gu;
+const TEXT_BLOCK_PATTERN = /[^]{0,999}.(?:\n|$)|[^]{1,1000}\s|[^]{1,1000}/gu;
 
 /** Matches the final line break of `first\nsecond\n`. */
 const FINAL_LINE_BREAK_PATTERN = /\n$/;
