@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { WebPageProps } from '@/platform/PlatformAdapters';
+
 import { type AppDriver, test } from '../support/appFixture';
 
 const SAMPLE_TITLE = 'Travis picking, slowed right down';
@@ -62,8 +64,9 @@ test('save detail and image viewer', async ({ app, page }) => {
   await app.pressControl('Bass notes.jpg');
   await app.pressControl(app.t('detail.viewer.next'));
   await expect(app.getControl('Hand position.jpg', 'heading')).toBeVisible();
-  await app.pressControl(app.t('detail.viewer.saveToPhotos'));
   await app.takeScreenshot('viewer');
+  await page.mouse.dblclick(160, 320, { delay: 50 });
+  await app.takeScreenshot('viewer-zoomed');
   await page.evaluate(() => Object.assign(knackmark.adapters.photoLibrary, { isAllowed: false }));
   await app.pressControl(app.t('detail.viewer.saveToPhotos'));
   await app.takeScreenshot('viewer-permission');
@@ -101,11 +104,12 @@ test('bare link and browser', async ({ app, page }) => {
   await app.takeScreenshot('browser');
 
   await page.evaluate(() => {
-    knackmark.adapters.WebPage = function({ onProgress, onError }) {
+    const ScriptedWebPage = ({ onProgress, onError }: WebPageProps) => {
       window.ononline = () => onProgress(0.6);
       window.onoffline = onError;
       return null;
     };
+    knackmark.adapters.WebPage = ScriptedWebPage;
     knackmark.restartApp();
   });
   await app.pressControl('Sharpening a chisel');
@@ -122,6 +126,7 @@ test('history', async ({ app, page }) => {
   await page.evaluate(() => knackmark.store.setState({ isOffline: true }));
   await app.pressControl(SAMPLE_TITLE);
   await app.takeScreenshot('history-offline');
+  await expect(app.getControl(app.t('opening.openAnyway'))).toBeHidden();
   await app.pressControl(app.t('history.clear'));
   await app.takeScreenshot('history-clear');
   await app.pressControl(app.t('history.clearConfirm'));
