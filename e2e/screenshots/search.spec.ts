@@ -8,10 +8,11 @@ test('search', async ({ app, page }) => {
   };
 
   await app.pressControl(fieldLabel);
+  await app.pressControl(app.t('search.clearRecent'));
   await app.takeScreenshot('search-first-use');
-  await submitQuery('guitar');
+  await submitQuery('pattern');
   await app.takeScreenshot('search-titles');
-  await submitQuery('good');
+  await submitQuery('luthier');
   await app.takeScreenshot('search-only-archived');
   await submitQuery('design');
   await app.takeScreenshot('search-more-archived');
@@ -30,4 +31,22 @@ test('search', async ({ app, page }) => {
   await app.takeScreenshot('search-no-matches');
   await app.pressControl(app.t('common.clearText'));
   await app.takeScreenshot('search-recent');
+
+  await page.evaluate(async () => {
+    const { sqlDriver } = knackmark.adapters;
+    const connection = await sqlDriver.openConnection();
+    sqlDriver.openConnection = async () => ({
+      ...connection,
+      selectAll: (sql, parameters) =>
+        sql.includes('MATCH')
+          ? new Promise((_, reject) => setTimeout(reject, 3_000, new Error('SQLITE_IOERR')))
+          : connection.selectAll(sql, parameters),
+    });
+    knackmark.restartApp();
+  });
+  await app.pressControl(fieldLabel);
+  await app.fillField(fieldLabel, 'miso');
+  await app.takeScreenshot('search-loading');
+  await app.getControl(app.t('common.retry')).waitFor();
+  await app.takeScreenshot('search-error');
 });

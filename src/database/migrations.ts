@@ -24,7 +24,9 @@ const INITIAL_SCHEMA = `
     takeaway TEXT NOT NULL,
     note TEXT NOT NULL
   ) STRICT;
-  CREATE INDEX saveByCreatedAt ON save (archived, createdAt, id);
+  -- Also holds the filter columns, so that a filter rejects a save without reading its row.
+  CREATE INDEX saveByCreatedAt
+    ON save (archived, createdAt, id, sourceKind, contentType, purpose, favourite, viewStatus);
   CREATE INDEX saveByNormalizedUrl ON save (normalizedUrl);
   CREATE INDEX saveByResolvedNormalizedUrl ON save (resolvedNormalizedUrl);
 
@@ -116,7 +118,9 @@ const INITIAL_SCHEMA = `
   -- One row for each save, with rowid = save.searchRowId, written by reindexSaves.
   CREATE VIRTUAL TABLE saveSearch USING fts5 (
     title, note, takeaway, checklist, moments, topics, source, results, titleInitials, bodyInitials,
-    tokenize = 'trigram remove_diacritics 1'
+    tokenize = 'trigram remove_diacritics 1',
+    -- Column sizes serve only bm25, which is not used.
+    columnsize = 0
   );
 `;
 

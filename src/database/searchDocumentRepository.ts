@@ -6,7 +6,7 @@ import { getDisplayTitle } from '@/utils/links/getDisplayTitle';
 import { getReadableLink } from '@/utils/search/getReadableLink';
 import type { SearchField, SearchFieldName } from '@/utils/search/searchTypes';
 
-import { IN_JSON_ARRAY } from './rows';
+import { IN_JSON_ARRAY, selectValues } from './rows';
 
 export interface SearchDocument {
   saveId: string;
@@ -20,48 +20,66 @@ interface DocumentRow extends Pick<
   'id' | 'url' | 'sourceKind' | 'personalTitle' | 'originalTitle' | 'creator' | 'note' | 'takeaway'
 > {
   searchRowId: number;
-  momentsJson: string;
-  checklistJson: string;
-  resultsJson: string;
-  topicsJson: string;
+  moments: Pick<Moment, 'id' | 'label' | 'seconds'>[];
+  checklistTexts: string[];
+  resultNotes: string[];
+  topicNames: string[];
 }
 
+// One JSON value for each save, because the driver converts every value separately.
 const SELECT_DOCUMENT_ROWS = `
-  SELECT id, searchRowId, url, sourceKind, personalTitle, originalTitle, creator, note, takeaway,
-    (SELECT json_group_array(json_object('id', id, 'label', label, 'seconds', seconds)
-      ORDER BY seconds) FROM moment WHERE saveId = save.id) AS momentsJson,
-    (SELECT json_group_array(text ORDER BY position) FROM checklistItem
-      WHERE saveId = save.id) AS checklistJson,
-    (SELECT json_group_array(resultNote ORDER BY tryListId) FROM tryEntry
-      WHERE saveId = save.id) AS resultsJson,
-    (SELECT json_group_array(name ORDER BY name) FROM saveTopic JOIN topic ON topic.id = topicId
-      WHERE saveId = save.id) AS topicsJson
+  SELECT json_object(
+    'id', id, 'searchRowId', searchRowId, 'url', url, 'sourceKind', sourceKind,
+    'personalTitle', personalTitle, 'originalTitle', originalTitle, 'creator', creator,
+    'note', note, 'takeaway', takeaway,
+    'moments', (SELECT json_group_array(json_object('id', id, 'label', label, 'seconds', seconds)
+      ORDER BY seconds) FROM moment WHERE saveId = save.id),
+    'checklistTexts', (SELECT json_group_array(text ORDER BY position)
+      FROM checklistItem WHERE saveId = save.id),
+    'resultNotes', (SELECT json_group_array(resultNote ORDER BY tryListId)
+      FROM tryEntry WHERE saveId = save.id),
+    'topicNames', (SELECT json_group_array(name ORDER BY name)
+      FROM saveTopic JOIN topic ON topic.id = topicId WHERE saveId = save.id)
+  ) AS value
   FROM save WHERE id ${IN_JSON_ARRAY}`;
 
-function parseTextFields(name: SearchFieldName, textsJson: string): SearchField[] {
-  const texts: string[] = JSON.parse(textsJson);
+function buildTextFields(name: SearchFieldName, texts: readonly string[]): SearchField[] {
   return texts.map(text => ({ name, text }));
 }
 
-function parseMomentFields(momentsJson: string): SearchField[] {
-  const moments: Pick<Moment, 'id' | 'label' | 'seconds'>[] = JSON.parse(momentsJson);
-  return moments.map(({ label, ...moment }) => ({ name: 'moment', text: label, moment }));
+/** Defers `getText`, because most results match in an earlier field and never parse their URL. */
+function buildLazyField(name: SearchFieldName, getText: () => string): SearchField {
+  return {
+    name,
+    get text() {
+      return getText();
+    },
+  };
 }
 
 function buildFields(row: DocumentRow): SearchField[] {
   return [
     { name: 'title', text: getDisplayTitle(row) },
     { name: 'originalTitle', text: row.personalTitle ? (row.originalTitle ?? '') : '' },
-    ...parseMomentFields(row.momentsJson),
+    ...row.moments.map(({ label, ...moment }): SearchField => ({
+      name: 'moment',
+      text: label,
+      moment,
+    })),
     { name: 'takeaway', text: row.takeaway },
     { name: 'note', text: row.note },
-    ...parseTextFields('checklist', row.checklistJson),
-    ...parseTextFields('result', row.resultsJson),
-    ...parseTextFields('topic', row.topicsJson),
+    ...buildTextFields('checklist', row.checklistTexts),
+    ...buildTextFields('result', row.resultNotes),
+    ...buildTextFields('topic', row.topicNames),
     // Before the creator, which falls back to the host.
-    { name: 'link', text: getReadableLink(row) },
-    { name: 'creator', text: getDisplayCreator(row) },
+    buildLazyField('link', () => getReadableLink(row)),
+    buildLazyField('creator', () => getDisplayCreator(row)),
   ];
+}
+
+function parseDocument(rowJson: string): SearchDocument {
+  const row: DocumentRow = JSON.parse(rowJson);
+  return { saveId: row.id, searchRowId: row.searchRowId, fields: buildFields(row) };
 }
 
 /** Returns the searchable text of `saveIds`, from which both the index and highlights are built. */
@@ -69,11 +87,8 @@ export async function listSearchDocuments(
   executor: SqlExecutor,
   saveIds: readonly string[]
 ): Promise<SearchDocument[]> {
-  const parameters = [JSON.stringify(saveIds)];
-  const rows = await executor.selectAll<DocumentRow>(SELECT_DOCUMENT_ROWS, parameters);
-  return rows.map(row => ({
-    saveId: row.id,
-    searchRowId: row.searchRowId,
-    fields: buildFields(row),
-  }));
+  const rows = await selectValues<string>(executor, SELECT_DOCUMENT_ROWS, [
+    JSON.stringify(saveIds),
+  ]);
+  return rows.map(parseDocument);
 }

@@ -10,7 +10,7 @@ test('check 8: "caramel" finds and highlights "caramelise" in a note, and become
   await insertTestSave(device, { personalTitle: 'Onions', note: 'Let them caramelise slowly' });
   await renderApp(device);
   await pressControl('Search');
-  const field = await screen.findByPlaceholderText('Search notes, moments, titles');
+  const field = await screen.findByPlaceholderText('Notes, moments, titles');
 
   fireEvent.changeText(field, 'caramel');
 

@@ -1,6 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, type TextInput, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,8 +23,13 @@ export const SearchScreen = (): ReactElement => {
   const { mutate: recordSearch } = useRecordSearch();
   const [filterStore] = useState(() => createFilterStore(DEFAULT_SAVE_FILTER));
   const [query, setQuery] = useState('');
+  const inputRef = useRef<TextInput>(null);
   const hasQuery = query.trim() !== '';
 
+  const handleClear = (): void => {
+    setQuery('');
+    inputRef.current?.focus();
+  };
   const handleSubmit = (): void => {
     if (hasQuery) recordSearch(query);
   };
@@ -40,17 +45,18 @@ export const SearchScreen = (): ReactElement => {
         <BackButton />
         <View className="flex-1">
           <TextField
+            ref={inputRef}
             autoFocus
             icon="search-outline"
             label={t('vault.search')}
-            placeholder={t('vault.searchPlaceholder')}
+            placeholder={t('search.placeholder')}
             value={query}
             maxLength={MAX_QUERY_LENGTH}
             autoCapitalize="none"
             autoCorrect={false}
             returnKeyType="search"
             onChangeText={setQuery}
-            onClear={() => setQuery('')}
+            onClear={handleClear}
             onSubmitEditing={handleSubmit}
           />
         </View>

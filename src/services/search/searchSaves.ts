@@ -2,8 +2,10 @@ import { getSaveSummaries } from '@/database/saveSummaryRepository';
 import { listSearchDocuments } from '@/database/searchDocumentRepository';
 import {
   countMatches,
-  listMatchingSaveIds,
+  listRankedSaveIds,
+  listTitleMatchSaveIds,
   type MatchCounts,
+  type SearchCriteria,
 } from '@/database/searchMatchRepository';
 import type { Services } from '@/services/Services';
 import type { SaveFilter } from '@/types/saveFilter';
@@ -15,6 +17,9 @@ import type { SearchResult } from '@/utils/search/searchTypes';
 
 /** At least two screens of results. Each keystroke loads and highlights this many. */
 export const SEARCH_PAGE_SIZE = 20;
+
+/** With this many matches for each requested result, titles alone usually supply the results. */
+const BROAD_QUERY_RATIO = 8;
 
 /** The counts cover every match, not only the page's `results`. */
 export interface SearchPage extends MatchCounts {
@@ -29,6 +34,19 @@ const EMPTY_PAGE: SearchPage = {
   hiddenArchivedCount: 0,
   nextOffset: null,
 };
+
+async function listBestSaveIds(
+  transaction: SqlExecutor,
+  criteria: SearchCriteria,
+  matchCount: number,
+  limit: number
+): Promise<string[]> {
+  if (matchCount >= limit * BROAD_QUERY_RATIO) {
+    const saveIds = await listTitleMatchSaveIds(transaction, criteria, limit);
+    if (saveIds.length === limit) return saveIds;
+  }
+  return listRankedSaveIds(transaction, criteria, limit);
+}
 
 async function loadResults(
   transaction: SqlExecutor,
@@ -57,10 +75,13 @@ export async function searchSaves(
   const terms = parseSearchTerms(query);
   if (terms.length === 0) return EMPTY_PAGE;
 
+  const criteria = { terms, filter };
   return database.runInTransaction(async transaction => {
-    const counts = await countMatches(transaction, terms, filter);
+    const counts = await countMatches(transaction, criteria);
+    if (counts.matchCount === 0) return { ...EMPTY_PAGE, ...counts };
+
     const endOffset = Math.min(offset + SEARCH_PAGE_SIZE, counts.matchCount);
-    const saveIds = await listMatchingSaveIds(transaction, terms, filter, endOffset);
+    const saveIds = await listBestSaveIds(transaction, criteria, counts.matchCount, endOffset);
     return {
       ...counts,
       results: await loadResults(transaction, saveIds.slice(offset), terms),

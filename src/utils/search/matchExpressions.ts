@@ -1,7 +1,5 @@
 import { buildIndexText, buildInitialsText, isShortTerm } from './indexText';
 
-const TITLE_COLUMNS = '{title titleInitials}';
-
 // A term holds no quotation mark, so quoting it is enough to keep FTS5 from parsing it as syntax.
 function buildWordStartPhrase(term: string): string {
   const isOneLetter = [...term].length === 1;
@@ -17,20 +15,7 @@ export function buildMatchExpression(terms: readonly string[]): string {
   return terms.map(buildPhrase).join(' AND ');
 }
 
-/**
- * Returns FTS5 expressions for subsets of the matches of `terms`, most relevant first: title before
- * other fields, and the start of a word before its middle. The last one selects every match. Unlike
- * bm25, this never ranks a note above a title, and reads a page without scoring every match.
- */
-export function buildRankExpressions(terms: readonly string[]): string[] {
-  const allTerms = buildMatchExpression(terms);
-  const allWordStarts = terms.map(buildWordStartPhrase).join(' AND ');
-  const anyTermInTitle = `${TITLE_COLUMNS} : (${terms.map(buildPhrase).join(' OR ')})`;
-  const expressions = [
-    `${TITLE_COLUMNS} : (${allWordStarts})`,
-    terms.length === 1 ? anyTermInTitle : `${allTerms} AND ${anyTermInTitle}`,
-    allWordStarts,
-    allTerms,
-  ];
-  return [...new Set(expressions)];
+/** Returns the FTS5 expression for the saves in whose title each of `terms` starts a word. */
+export function buildTitleExpression(terms: readonly string[]): string {
+  return `{title titleInitials} : (${terms.map(buildWordStartPhrase).join(' AND ')})`;
 }

@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 
 async function typeQuery(query: string) {
-  const field = await screen.findByPlaceholderText('Search notes, moments, titles');
+  const field = await screen.findByPlaceholderText('Notes, moments, titles');
   await fireEventAsync.changeText(field, query);
 }
 
@@ -24,6 +24,15 @@ async function openSearch(query = '') {
   await renderApp(device);
   await pressControl('Search');
   await typeQuery(query);
+}
+
+async function pauseReads() {
+  const connection = await device.sqlDriver.openConnection();
+  const { selectAll } = connection;
+  let resumeReads;
+  const resumed = new Promise(resolve => (resumeReads = resolve));
+  connection.selectAll = (sql, parameters) => resumed.then(() => selectAll(sql, parameters));
+  return resumeReads;
 }
 
 async function insertRecentSearches(...texts: string[]) {
@@ -43,14 +52,11 @@ describe('results', () => {
   test('the results are those of the latest query when an earlier one was still running', async () => {
     await insertTestSave(device, { personalTitle: 'Soup', note: 'Red miso' });
     await openSearch();
-    let releaseDatabase;
-    void device.database.runInTransaction(
-      () => new Promise(resolve => (releaseDatabase = resolve))
-    );
+    const resumeReads = await pauseReads();
 
     await typeQuery('miso');
     await typeQuery('miso red');
-    releaseDatabase();
+    resumeReads();
 
     expect(await screen.findByText('1 result')).toBeOnTheScreen();
     expect(screen.queryByText('Ramen')).toBeNull();

@@ -144,12 +144,14 @@ describe('ranking', () => {
   test('titles rank before other fields, and word starts before word middles', async () => {
     await insertSave({ originalTitle: 'Kuchen' });
     await insertSave({ originalTitle: 'Apfelkuchen' });
+    await insertSave({ originalTitle: 'Takeaway', takeaway: 'Kuchen' });
     await insertSave({ originalTitle: 'Note start', note: 'Kuchen '.repeat(50) });
     await insertSave({ originalTitle: 'Note middle', note: 'Apfelkuchen' });
 
     expect(await searchTitles('kuchen')).toEqual([
       'Kuchen',
       'Apfelkuchen',
+      'Takeaway',
       'Note start',
       'Note middle',
     ]);
@@ -164,9 +166,10 @@ describe('ranking', () => {
   });
 
   test('pages list every match once, latest first within a rank', async () => {
-    const buildSaves = fields => Array.from({ length: 35 }, () => buildTestSave(fields));
-    const titleMatches = buildSaves({ originalTitle: 'Miso' });
-    const noteMatches = buildSaves({ note: 'Miso' });
+    const buildSaves = (length, fields) => Array.from({ length }, () => buildTestSave(fields));
+    // Enough matches that the first page comes from titles alone and later pages are scored.
+    const titleMatches = buildSaves(25, { originalTitle: 'Miso' });
+    const noteMatches = buildSaves(140, { note: 'Miso' });
     await captureSaves(device, [...titleMatches, ...noteMatches]);
 
     const pages = [await searchVault('miso')];
