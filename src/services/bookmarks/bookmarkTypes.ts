@@ -13,6 +13,8 @@ export interface BookmarkRow {
   groupNames?: string[];
   /** True when a CSV row is wider than the header, so that its cells may be in other columns. */
   hasExtraCells?: boolean;
+  /** True when the app's own export wrote the entry. */
+  isAppExport?: boolean;
 }
 
 export interface Bookmark extends Pick<

@@ -11,6 +11,9 @@ import { parseTagList } from './tagList';
 /** Matches how people and localised spreadsheets write true, such as `yes`, `x` and `WAHR`. */
 const TRUE_PATTERN = /^(?:true|t|yes|y|1|x|✓|так|істина|s[ií]|verdadero|ja|wahr|oui|vrai)$/i;
 
+/** Matches a line break or another control character, such as U+001B, but not a tab. */
+const CONTROL_CHARACTER_PATTERN = /(?!\t)\p{Cc}/u;
+
 function isTrue(values: readonly string[] = []): boolean {
   return values.some(value => TRUE_PATTERN.test(value));
 }
@@ -18,7 +21,7 @@ function isTrue(values: readonly string[] = []): boolean {
 /** Keeps other spacing, so that a re-imported title equals the stored one. */
 function joinLines(text: string): string {
   return text
-    .split('\n')
+    .split(CONTROL_CHARACTER_PATTERN)
     .map(line => line.trim())
     .filter(Boolean)
     .join(' ');

@@ -2,9 +2,12 @@ import { MAX_URL_LENGTH } from '@/constants/limits';
 import { findUrlSpans } from '@/utils/links/findUrlSpans';
 import { isHttpUrl } from '@/utils/links/isHttpUrl';
 
+/** Matches where a second line or link starts, as in `https://a.example https://b.example`. */
+const SECOND_VALUE_PATTERN = /\n|\shttps?:\/\//;
+
 /** Returns the http(s) link that is the whole of `value`, with a missing scheme added, or null. */
 export function parseUrlValue(value: string): string | null {
-  if (value.length > MAX_URL_LENGTH) return null;
+  if (value.length > MAX_URL_LENGTH || SECOND_VALUE_PATTERN.test(value)) return null;
   if (isHttpUrl(value)) return value;
 
   const [span] = findUrlSpans(value);

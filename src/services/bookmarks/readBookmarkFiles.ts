@@ -16,6 +16,13 @@ import { scanRows } from './scanRows';
 
 const ROWS_PER_BATCH = 200;
 
+interface BookmarkImport {
+  saves: ImportedSave[];
+  skippedRows: SkippedRow[];
+  /** In the app's own export, a repeated link is a save that its user chose to keep separate. */
+  isAppExport: boolean;
+}
+
 async function assertTotalSize({ fileSystem }: Services, uris: readonly string[]): Promise<void> {
   let totalBytes = 0;
   for (const uri of uris) {
@@ -66,7 +73,7 @@ export async function readBookmarkFiles(
   services: Services,
   localFileUris: readonly string[],
   reportProgress: ReportProgress
-): Promise<{ saves: ImportedSave[]; skippedRows: SkippedRow[] }> {
+): Promise<BookmarkImport> {
   await assertTotalSize(services, localFileUris);
   const rows = await readRows(services, localFileUris, reportProgress);
   const readDate = createDateReader(rows);
@@ -87,5 +94,5 @@ export async function readBookmarkFiles(
 
   const hasLinks = saves.length > 0 || skippedRows.some(row => row.reason === 'extraCells');
   if (!hasLinks) throw new BookmarkFileError('noLinks');
-  return { saves, skippedRows };
+  return { saves, skippedRows, isAppExport: rows.every(row => row.isAppExport) };
 }

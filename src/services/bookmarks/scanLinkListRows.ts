@@ -5,9 +5,13 @@ import { suggestTitle } from '@/utils/links/suggestTitle';
 import { BookmarkFileError } from './BookmarkFileError';
 import type { BookmarkRow } from './bookmarkTypes';
 import type { FieldValues } from './columnNames';
+import { hasContent } from './hasContent';
 
 /** Matches a line that is one link and needs no extraction, such as `https://example.com/a?b=1`. */
 const PLAIN_URL_PATTERN = /^https?:\/\/[\w./?=&%#~+-]*[\w/]$/;
+
+/** Matches the `1. ` of a numbered list. */
+const LIST_NUMBER_PATTERN = /^\d+[.)]\s+/;
 
 function readLine(line: string): FieldValues[] {
   if (PLAIN_URL_PATTERN.test(line)) return [{ url: [line] }];
@@ -28,7 +32,9 @@ function readLine(line: string): FieldValues[] {
 /** Reads each line as pasted text is read: its links, and the text around them as the title. */
 export function* scanLinkListRows(text: string): Generator<BookmarkRow> {
   for (const [index, line] of text.split('\n').entries()) {
-    if (line.trim() === '') continue;
-    yield* readLine(line.trim()).map(values => ({ rowNumber: index + 1, values }));
+    if (!hasContent(line)) continue;
+
+    const entryText = line.trim().replace(LIST_NUMBER_PATTERN, '');
+    yield* readLine(entryText).map(values => ({ rowNumber: index + 1, values }));
   }
 }

@@ -1,14 +1,9 @@
+import { BookmarkFileError } from '../BookmarkFileError';
 import { type Column, findNamedColumns } from '../columnNames';
-import { parseUrlValue } from '../parseUrlValue';
-import { parseCsv } from './parseCsv';
+import { type CsvSample, isLinkCell, readCsvSample } from './readCsvSample';
 
 /** The first wins a tie. It is the tab, so that a file of one column keeps its links' commas. */
 const DELIMITERS = ['\t', ',', ';', '|'];
-const SAMPLE_LENGTH = 200_000;
-const SAMPLE_ROW_COUNT = 100;
-
-/** Matches the space of `https://example.com Bread`. */
-const WHITESPACE_PATTERN = /\s/;
 
 export interface CsvLayout {
   delimiter: string;
@@ -19,80 +14,75 @@ export interface CsvLayout {
   hasHeader: boolean;
 }
 
-interface Sample {
-  delimiter: string;
-  rows: string[][];
-  /** The index of the first row that has a link; `rows.length` when none has. */
-  linkRowIndex: number;
-  /** The column of that row's first link. */
-  urlColumn: Column | null;
+interface Header {
+  sample: CsvSample;
+  layout: CsvLayout;
+  /** Set when the header names no URL column and more than one column holds links. */
+  secondUrlColumn?: Column;
 }
 
-function isLinkCell(cell: string): boolean {
-  return !WHITESPACE_PATTERN.test(cell) && parseUrlValue(cell) !== null;
+function throwAmbiguousColumn({ rows, linkRowIndex }: CsvSample, columnIndex: number): never {
+  const value = rows[linkRowIndex]?.[columnIndex] ?? '';
+  throw new BookmarkFileError('ambiguousColumn', { rowNumber: linkRowIndex + 1, value });
 }
 
-function readSample(text: string, delimiter: string): Sample {
-  const { data } = parseCsv(text.slice(0, SAMPLE_LENGTH), delimiter, SAMPLE_ROW_COUNT);
-  const rows = data.map(cells => cells.map(cell => cell.trim()));
-  const linkRow = rows.find(cells => cells.some(isLinkCell));
-  if (!linkRow) return { delimiter, rows, linkRowIndex: rows.length, urlColumn: null };
+function readHeader(sample: CsvSample, cells: readonly string[], rowIndex: number): Header | null {
+  const { delimiter, linkColumns } = sample;
+  const namedColumns = findNamedColumns(cells);
+  // A lone word such as `Link` can be the heading of a list whose lines hold titles too.
+  if (namedColumns.length === 0 || (cells.length === 1 && linkColumns.length === 0)) return null;
 
-  // A title such as `example.com` also reads as a link, so a link with a scheme takes precedence.
-  const absoluteIndex = linkRow.findIndex(cell => isLinkCell(cell) && cell.includes('://'));
-  const index = absoluteIndex === -1 ? linkRow.findIndex(isLinkCell) : absoluteIndex;
-  return {
+  const layout = {
     delimiter,
-    rows,
-    linkRowIndex: rows.indexOf(linkRow),
-    urlColumn: { field: 'url', index },
+    firstRowIndex: rowIndex + 1,
+    columnCount: cells.length,
+    columns: namedColumns,
+    hasHeader: true,
   };
+  if (namedColumns.some(column => column.field === 'url')) return { sample, layout };
+
+  const [urlColumn, secondUrlColumn] = linkColumns.filter(
+    ({ index }) => cells[index] && !namedColumns.some(column => column.index === index)
+  );
+  if (!urlColumn) return null;
+  return { sample, layout: { ...layout, columns: [urlColumn, ...namedColumns] }, secondUrlColumn };
 }
 
-/** Returns a layout for each row that could be the header. */
-function listHeaderLayouts({ delimiter, rows, linkRowIndex, urlColumn }: Sample): CsvLayout[] {
+function listHeaderCandidates(sample: CsvSample): Header[] {
+  const { rows, linkRowIndex } = sample;
   // A link alone in its row can be part of a title above the header.
   const dataRowIndex = rows.findIndex(
     cells => cells.filter(Boolean).length > 1 && cells.some(isLinkCell)
   );
-
-  return rows.slice(0, Math.max(dataRowIndex, linkRowIndex)).flatMap((cells, rowIndex) => {
-    const columns = findNamedColumns(cells);
-    const layout = {
-      delimiter,
-      firstRowIndex: rowIndex + 1,
-      columnCount: cells.length,
-      columns,
-      hasHeader: true,
-    };
-    if (columns.some(column => column.field === 'url')) return [layout];
-
-    const otherColumns = columns.filter(column => column.index !== urlColumn?.index);
-    const isHeader = urlColumn && cells[urlColumn.index] && otherColumns.length > 0;
-    return isHeader ? [{ ...layout, columns: [urlColumn, ...otherColumns] }] : [];
-  });
+  return rows
+    .slice(0, Math.max(dataRowIndex, linkRowIndex))
+    .flatMap((cells, rowIndex) => readHeader(sample, cells, rowIndex) ?? []);
 }
 
-/** Without a header, text is a table only when all of its links are in rows of one shape. */
-function findHeaderlessLayout(sample: Sample): CsvLayout | null {
-  const { delimiter, rows, linkRowIndex, urlColumn } = sample;
-  const firstRow = rows[linkRowIndex];
-  if (!urlColumn || !firstRow) return null;
+/** Without a header, text is a table when its links share a column and most have values beside. */
+function findHeaderlessLayout(sample: CsvSample): CsvLayout | null {
+  const { delimiter, rows, linkRowIndex, linkColumns } = sample;
+  const [urlColumn] = linkColumns;
+  if (!urlColumn) return null;
 
   const linkRows = rows.filter(cells =>
     cells.some(cell => cell.includes('://') || isLinkCell(cell))
   );
-  const hasOneShape = linkRows.every(
-    cells => cells.length === firstRow.length && isLinkCell(cells[urlColumn.index] ?? '')
-  );
-  const hasOtherValues = linkRows.flat().some(cell => cell !== '' && !isLinkCell(cell));
-  const isSingleLink = linkRows.length === 1 && isLinkCell(firstRow.join(delimiter));
-  if (!hasOneShape || !hasOtherValues || isSingleLink) return null;
+  const rowsWithValues = linkRows.filter(cells => !cells.every(isLinkCell));
+  const hasOneUrlColumn = linkRows.every(cells => isLinkCell(cells[urlColumn.index] ?? ''));
+  if (!hasOneUrlColumn || rowsWithValues.length <= linkRows.length / 2) return null;
+
+  // `https://example.com/Paris,Texas` is either one link, or a link and its title.
+  if (linkRows.every(cells => isLinkCell(cells.filter(Boolean).join(delimiter)))) {
+    const hasSecondCell = Boolean(linkRows[0]?.[urlColumn.index + 1]);
+    if (hasSecondCell && linkRows.length === 1) return null;
+    if (hasSecondCell) throwAmbiguousColumn(sample, urlColumn.index + 1);
+  }
 
   return {
     delimiter,
     firstRowIndex: linkRowIndex,
-    columnCount: firstRow.length,
+    columnCount: Math.max(...linkRows.map(cells => cells.length)),
     columns: [urlColumn],
     hasHeader: false,
   };
@@ -100,9 +90,16 @@ function findHeaderlessLayout(sample: Sample): CsvLayout | null {
 
 /** Returns null when `text` is not a table. Rows above the header, such as `sep=;`, are ignored. */
 export function detectCsvLayout(text: string): CsvLayout | null {
-  const samples = DELIMITERS.map(delimiter => readSample(text, delimiter));
-  const [headerLayout] = samples
-    .flatMap(listHeaderLayouts)
-    .sort((first, second) => second.columns.length - first.columns.length);
-  return headerLayout ?? samples.map(findHeaderlessLayout).find(Boolean) ?? null;
+  const samples = DELIMITERS.map(delimiter => readCsvSample(text, delimiter));
+  const [header] = samples
+    .flatMap(listHeaderCandidates)
+    .sort((first, second) => second.layout.columns.length - first.layout.columns.length);
+  if (header?.secondUrlColumn) throwAmbiguousColumn(header.sample, header.secondUrlColumn.index);
+  if (header) return header.layout;
+
+  for (const sample of samples) {
+    const layout = findHeaderlessLayout(sample);
+    if (layout) return layout;
+  }
+  return null;
 }

@@ -19,6 +19,9 @@ const NUMBER_PATTERN = /\d+/g;
 /** Matches the `März` of `5. März 2024`. */
 const WORD_PATTERN = /[\p{L}\p{M}]+/gu;
 
+/** Matches `5/3/24` and `5. 3. 2024`; rejects `1.7E+09`, a Unix time that has lost its digits. */
+const NUMERIC_DATE_PATTERN = /\d[./ -]{1,2}\d{1,2}[./ -]{1,2}\d/;
+
 const MONTH_NUMBERS_BY_NAME_KEY = new Map(
   [enGB, uk, es, de, fr].flatMap(({ localize }) =>
     MONTH_INDEXES.flatMap(index =>
@@ -53,7 +56,7 @@ export function parseCalendarDate(text: string, order: DateOrder): string | null
   if (namedMonth && isYearFirst) return formatIsoDate(first, namedMonth, second);
   if (namedMonth) return formatIsoDate(second, namedMonth, first);
 
-  if (!third) return null;
+  if (!third || !NUMERIC_DATE_PATTERN.test(text)) return null;
   if (isYearFirst) return formatIsoDate(first, second, third);
 
   // No locale that separates with dots puts the month first.

@@ -36,9 +36,10 @@ function buildRow(anchor: TextElement, groupNames: string[], heading: string): B
   if (title) values.title = [title];
   if (heading) values.state ??= [heading];
 
+  if (!attributes.topics) return { rowNumber, values, groupNames };
+
   // The app's own export lists the exact names in TOPICS; its groups and TAGS are for other readers.
-  if (attributes.topics) return { rowNumber, values: { ...values, tags: [attributes.topics] } };
-  return { rowNumber, values, groupNames };
+  return { rowNumber, values: { ...values, tags: [attributes.topics] }, isAppExport: true };
 }
 
 /** Returns a handler that calls `onRow` for each link, once its description has been read. */
