@@ -42,6 +42,7 @@ function formatBookmark(save: ExportedSave): string[] {
     TAGS: save.topicNames.map(name => name.replaceAll(',', '')).join(','),
     // The remaining attributes are for the app's own import; other readers ignore them.
     TOPICS: JSON.stringify(save.topicNames),
+    CREATED: new Date(save.createdAt).toISOString(),
     FAVOURITE: save.favourite ? '1' : null,
     ARCHIVED: save.archived ? '1' : null,
     VIEWED: save.viewStatus === 'Viewed' ? '1' : null,

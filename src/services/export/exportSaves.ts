@@ -7,18 +7,16 @@ import type { Services } from '@/services/Services';
 import { buildOutputUri } from '@/services/transfer/buildOutputUri';
 import { describeOutputFile } from '@/services/transfer/describeOutputFile';
 import { assertFreeSpace } from '@/services/transfer/limitChecks';
+import { processSaveBatches } from '@/services/transfer/processSaveBatches';
 import { ALL_SAVES_FILTER } from '@/types/saveFilter';
 import type { SqlExecutor } from '@/types/sql';
 import type { ReportProgress } from '@/types/task';
 import type { OutputFile } from '@/types/transfer';
-import { splitIntoBatches } from '@/utils/collections/splitIntoBatches';
 
 import { createCsvWriter } from './createCsvWriter';
 import { createHtmlWriter } from './createHtmlWriter';
 import { createMarkdownWriter } from './createMarkdownWriter';
 import type { ExportFormat, ExportLocale, ExportWriter } from './exportTypes';
-
-const SAVES_PER_BATCH = 200;
 
 const WRITER_FACTORIES: Record<ExportFormat, (locale: ExportLocale) => ExportWriter> = {
   markdown: createMarkdownWriter,
@@ -52,9 +50,8 @@ async function writeSaves(
 ): Promise<void> {
   const sortedIds = await listSortedIds(transaction, saveIds);
   const topicsById = new Map((await listTopics(transaction)).map(topic => [topic.id, topic]));
-  let completedCount = 0;
 
-  for (const batchIds of splitIntoBatches(sortedIds, SAVES_PER_BATCH)) {
+  await processSaveBatches(sortedIds, reportProgress, async batchIds => {
     for (const save of await listSaveAggregates(transaction, batchIds)) {
       const topicNames = save.topicIds
         .flatMap(topicId => topicsById.get(topicId) ?? [])
@@ -62,9 +59,7 @@ async function writeSaves(
         .map(topic => topic.name);
       writer.addSave({ ...save, topicNames });
     }
-    completedCount += batchIds.length;
-    await reportProgress({ stage: 'saves', completedCount, totalCount: sortedIds.length });
-  }
+  });
 }
 
 /** Writes the saves to a file in the staging directory. */
@@ -79,6 +74,7 @@ export async function exportSaves(
     writeSaves(transaction, saveIds, writer, reportProgress)
   );
 
+  await reportProgress({ stage: 'archive', completedCount: 0, totalCount: 0 });
   const text = writer.getText();
   // The length is a lower bound of the UTF-8 size.
   await assertFreeSpace(services, text.length);
