@@ -20,6 +20,24 @@ test('topics', async ({ app }) => {
   await app.takeScreenshot('topic-delete');
 });
 
+test('empty states', async ({ app, page }) => {
+  await page.evaluate(async () => {
+    const connection = await knackmark.adapters.sqlDriver.openConnection();
+    await connection.execute('DELETE FROM topic; DELETE FROM tryList;');
+  });
+  await app.pressControl(app.t('topics.title'));
+  await app.takeScreenshot('topics-empty');
+  await app.pressControl(app.t('common.back'));
+  await app.pressControl(app.t('tryLists.title'));
+  await app.takeScreenshot('try-lists-empty');
+  await app.pressControl(app.t('common.back'));
+  await app.pressControl(SAVE_TITLE);
+  await app.pressControl(app.t('tryLists.addTo'));
+  await app.takeScreenshot('membership-no-try-lists');
+  await app.pressControl(app.t('common.done'));
+  await app.takeScreenshot('membership-empty');
+});
+
 test('try lists', async ({ app }) => {
   await app.pressControl(app.t('tryLists.title'));
   await app.takeScreenshot('try-lists');

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NamePickerSheet } from '@/components/forms/NamePickerSheet';
+import { type AddSavesProps, useAddSavesWithNotice } from '@/hooks/topics/useAddSavesWithNotice';
 import { useAddSavesToTryList } from '@/hooks/tryLists/tryEntryMutations';
-import { type AddSavesProps, useAddWithNotice } from '@/hooks/topics/useAddWithNotice';
 
 import { useTryListPickerSource } from './useTryListPickerSource';
 
 export const AddToTryListSheet = (props: AddSavesProps): ReactElement => {
   const { t } = useTranslation();
   const addSavesToTryList = useAddSavesToTryList(props.saveIds);
-  const addSaves = useAddWithNotice(addSavesToTryList, props);
+  const addSaves = useAddSavesWithNotice(addSavesToTryList, props);
   const { source, createSheet } = useTryListPickerSource(({ id, name }) => addSaves(id, name));
 
   return (

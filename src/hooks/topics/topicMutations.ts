@@ -26,6 +26,7 @@ export function useReorderTopics(): VaultMutation<TopicSummary[]> {
   );
 }
 
+/** The input is the id of the Topic, and the result is the number of saves added. */
 export function useAddSavesToTopic(saveIds: readonly string[]): VaultMutation<string, number> {
   return useVaultMutation(({ database }, topicId) =>
     database.runInTransaction(transaction => addSavesToTopic(transaction, topicId, saveIds))

@@ -6,6 +6,7 @@ import {
 import { useVaultMutation, type VaultMutation } from '@/hooks/data/useVaultMutation';
 import type { Outcome } from '@/types/tryList';
 
+/** The input is the id of the Try List, and the result is the number of saves added. */
 export function useAddSavesToTryList(saveIds: readonly string[]): VaultMutation<string, number> {
   return useVaultMutation(({ database, generateId }, tryListId) =>
     database.runInTransaction(transaction =>

@@ -2,17 +2,17 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MembershipSheet, type MembershipTab } from '@/components/topics/MembershipSheet';
+import { Banner } from '@/components/ui/Banner';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Icon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { useStackNavigation } from '@/hooks/app/useStackNavigation';
 import { useTopics } from '@/hooks/topics/useTopics';
 import { useTrialGuard } from '@/hooks/trial/useTrialGuard';
 import { useTryListMemberships } from '@/hooks/tryLists/tryListQueries';
 import type { SaveAggregate } from '@/types/save';
-import { Banner } from '@/components/ui/Banner';
-import { SkeletonBlock } from '@/components/ui/Skeleton';
 
 export const MembershipSection = ({ save }: { save: SaveAggregate }): ReactElement => {
   const { t } = useTranslation();

@@ -6,6 +6,7 @@ import { formatSaveCount } from '@/components/topics/formatSaveCount';
 import { TopicCover } from '@/components/topics/TopicCover';
 import type { MenuItem } from '@/components/ui/MenuSheet';
 import { ReorderableRows } from '@/components/ui/ReorderableRows';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useStackNavigation } from '@/hooks/app/useStackNavigation';
@@ -50,7 +51,7 @@ export const TopicRows = ({ topics }: { topics: TopicSummary[] }): ReactElement 
   const isLocked = useTrialStatus().kind === 'ended';
   const reorderTopics = useReorderTopics();
   const orderedTopics = reorderTopics.pendingInput ?? topics;
-  // A dropped row keeps its index until `items` changes, so an unstored move needs a remount.
+  // A dropped row keeps its new index until `items` changes, so a locked move needs a remount.
   const [resetCount, setResetCount] = useState(0);
 
   const moveTopic = (fromIndex: number, toIndex: number): void => {
@@ -70,7 +71,7 @@ export const TopicRows = ({ topics }: { topics: TopicSummary[] }): ReactElement 
     );
 
   return (
-    <View className="gap-3">
+    <ScrollScreen>
       <ReorderableRows
         key={resetCount}
         items={orderedTopics}
@@ -88,9 +89,9 @@ export const TopicRows = ({ topics }: { topics: TopicSummary[] }): ReactElement 
           </View>
         )}
       />
-      <Typography variant="caption" color="textMuted" className="px-4 text-center">
+      <Typography variant="caption" color="textMuted" className="px-4 pt-3 text-center">
         {t('topics.reorderHint')}
       </Typography>
-    </View>
+    </ScrollScreen>
   );
 };

@@ -7,7 +7,6 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useSnackbar } from '@/hooks/app/useSnackbar';
 import { useTopicNameValidator } from '@/hooks/topics/useTopicNameValidator';
 import { useTopicSummaries } from '@/hooks/topics/useTopicSummaries';
@@ -28,14 +27,14 @@ export const TopicsScreen = (): ReactElement => {
   };
 
   const renderContent = (): ReactElement => {
-    if (topicsQuery.isPending) return <ListSkeleton />;
+    if (topicsQuery.isPending) return <ListSkeleton className="px-4 pt-1" />;
     if (topicsQuery.isError) return <ErrorState onRetry={topicsQuery.refetch} />;
     if (topicsQuery.data.length === 0) return <NoTopicsState action={createAction} />;
     return <TopicRows topics={topicsQuery.data} />;
   };
 
   return (
-    <ScrollScreen>
+    <>
       <ScreenHeader
         title={t('topics.title')}
         right={<IconButton {...createAction} icon="add" size={28} color="primary" />}
@@ -48,6 +47,6 @@ export const TopicsScreen = (): ReactElement => {
           onClose={() => setIsCreating(false)}
         />
       )}
-    </ScrollScreen>
+    </>
   );
 };

@@ -11,7 +11,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/context/ServicesContext';
 import { useDiscardGuard } from '@/hooks/app/useDiscardGuard';
 import { useStackNavigation } from '@/hooks/app/useStackNavigation';
-import { useAddWithNotice } from '@/hooks/topics/useAddWithNotice';
+import { useAddSavesWithNotice } from '@/hooks/topics/useAddSavesWithNotice';
 import { useAddSavesToTryList } from '@/hooks/tryLists/tryEntryMutations';
 import type { ScreenProps } from '@/types/navigation';
 import type { TryListContent } from '@/types/tryList';
@@ -35,7 +35,7 @@ const SavePicker = ({ tryList, entries }: TryListContent): ReactElement => {
     navigation.goBack();
   };
   const addSavesToTryList = useAddSavesToTryList(selectedSaveIds);
-  const addSaves = useAddWithNotice(addSavesToTryList, { onClose: closeScreen });
+  const addSaves = useAddSavesWithNotice(addSavesToTryList, { onClose: closeScreen });
 
   const toggleSave = (saveId: string): void => {
     systemUi.playHaptic('selection');

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { NewTryListSheet } from '@/components/tryLists/NewTryListSheet';
 import { NoTryListsState } from '@/components/tryLists/NoTryListsState';
+import { ScreenList } from '@/components/tryLists/ScreenList';
 import { TryCardsSkeleton } from '@/components/tryLists/TryCardsSkeleton';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { ScreenList } from '@/components/tryLists/ScreenList';
 import { Section } from '@/components/ui/Section';
 import { useTrialGuard } from '@/hooks/trial/useTrialGuard';
 import { useTryListSummaries } from '@/hooks/tryLists/tryListQueries';

@@ -13,7 +13,7 @@ export interface AddSavesProps {
 }
 
 /** Returns a function that runs `addMutation`, closes the picker and reports the added count. */
-export function useAddWithNotice(
+export function useAddSavesWithNotice(
   addMutation: VaultMutation<string, number>,
   { onClose, onDone }: Omit<AddSavesProps, 'saveIds'>
 ): (targetId: string, targetName: string) => void {
