@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 
 import { BaseTextInput } from '@/components/ui/BaseTextInput';
 import { formatTimestamp } from '@/utils/time/formatTimestamp';
@@ -12,6 +13,9 @@ import { findPastedChapters, splitLines } from './pastedRows';
 import { RemovableRow } from './RemovableRow';
 import { WrappingInput } from './WrappingInput';
 
+/** Fits `1:02:03` at the default text size. */
+const TIME_FIELD_WIDTH = 84;
+
 interface MomentRowProps {
   index: number;
   onPasteChapters: (chapters: Chapter[]) => void;
@@ -20,6 +24,7 @@ interface MomentRowProps {
 
 export const MomentRow = ({ index, onPasteChapters, onRemove }: MomentRowProps): ReactElement => {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { control, setFocus, trigger } = useFormContext<EditSaveValues>();
   const time = useController({ control, name: `moments.${index}.time` });
   const label = useController({ control, name: `moments.${index}.label` });
@@ -59,25 +64,27 @@ export const MomentRow = ({ index, onPasteChapters, onRemove }: MomentRowProps):
       removeLabel={t('edit.removeMoment')}
       onRemove={onRemove}
     >
-      <BaseTextInput
-        ref={timeRef}
-        label={t('edit.momentTime')}
-        placeholder="0:00"
-        value={timeField.value}
-        onChangeText={handleTimeChange}
-        onBlur={timeField.onBlur}
-        // The numeric keypads have no colon. Android falls back to its default keyboard.
-        keyboardType="numbers-and-punctuation"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus(labelField.name)}
-        isEmphasized
-        className={clsx(
-          'ml-3.5 mr-3 min-h-11 w-[84px] rounded-input border bg-background text-center',
-          time.fieldState.error ? 'border-danger' : 'border-border'
-        )}
-      />
+      <View className="ml-3.5 mr-3" style={{ width: TIME_FIELD_WIDTH * fontScale }}>
+        <BaseTextInput
+          ref={timeRef}
+          label={t('edit.momentTime')}
+          placeholder="0:00"
+          value={timeField.value}
+          onChangeText={handleTimeChange}
+          onBlur={timeField.onBlur}
+          // The numeric keypads have no colon. Android falls back to its default keyboard.
+          keyboardType="numbers-and-punctuation"
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus(labelField.name)}
+          isEmphasized
+          className={clsx(
+            'min-h-11 rounded-input border bg-background text-center',
+            time.fieldState.error ? 'border-danger' : 'border-border'
+          )}
+        />
+      </View>
       <WrappingInput
         ref={labelRef}
         label={t('saves.momentLabel')}
