@@ -19,6 +19,8 @@ import { TipIndicator } from './TipIndicator';
 import { type TipId, TipPage } from './TipPage';
 
 const TIP_IDS: TipId[] = ['capture', 'moments', 'search', 'practice'];
+/** The trial notice does not scroll, so larger text would displace the tips. */
+const MAX_NOTICE_FONT_SCALE = 1.5;
 
 interface TipCarouselProps {
   /** The label of the header button, which exits from any tip. */
@@ -46,7 +48,7 @@ export const TipCarousel = ({ exitLabel, finishLabel, onExit }: TipCarouselProps
     <View className="flex-1" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
       <View className="flex-row items-center gap-2 py-1.5 pl-4 pr-2">
         <AppLogo size={28} />
-        <Typography variant="heading" numberOfLines={1} className="flex-1">
+        <Typography variant="heading" numberOfLines={1} allowFontScaling={false} className="flex-1">
           {t('guides.appName')}
         </Typography>
         <TextButton label={exitLabel} onPress={onExit} />
@@ -67,7 +69,12 @@ export const TipCarousel = ({ exitLabel, finishLabel, onExit }: TipCarouselProps
           onPress={isLastTip ? onExit : () => carouselRef.current?.next()}
         />
         {trialStatus.kind === 'notStarted' && (
-          <Typography variant="caption" color="textMuted" className="text-center">
+          <Typography
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_NOTICE_FONT_SCALE}
+            className="text-center"
+          >
             {t('guides.trialNotice', { count: TRIAL_DURATION_DAYS })}
           </Typography>
         )}

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
@@ -10,10 +11,15 @@ import { useUpdateAppState } from '@/hooks/app/useUpdateAppState';
 import { TRANSLATIONS } from '@/i18n/createI18n';
 import { LANGUAGES } from '@/types/appState';
 
+/** Above this system font scale, the language name does not fit beside the title. */
+const MAX_INLINE_FONT_SCALE = 1.2;
+
 export const LanguageRow = (): ReactElement => {
   const { t, i18n } = useTranslation();
   const updateAppState = useUpdateAppState();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isNameInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
+  const languageName = t('settings.languageName');
 
   const menuItems = LANGUAGES.map(language => ({
     label: TRANSLATIONS[language].settings.languageName,
@@ -26,9 +32,10 @@ export const LanguageRow = (): ReactElement => {
       <ListRow
         leading={<IconTile icon="language" tone="primary" />}
         title={t('settings.language')}
+        subtitle={isNameInline ? undefined : languageName}
         trailing={
           <>
-            <Typography color="textMuted">{t('settings.languageName')}</Typography>
+            {isNameInline && <Typography color="textMuted">{languageName}</Typography>}
             <Icon name="chevron-forward" size={18} color="textMuted" />
           </>
         }
