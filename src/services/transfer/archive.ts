@@ -31,6 +31,11 @@ function throwUnreadableArchive(cause: unknown): never {
   throw new TransferError('unreadable', 'The zip library rejected the archive', { cause });
 }
 
+function assertEntrySize({ path, bytes }: ArchiveEntry, actualBytes: number | null): void {
+  if (actualBytes === bytes) return;
+  throw new TransferError('unreadable', `Entry ${path} has size ${actualBytes}; expected ${bytes}`);
+}
+
 export async function isZipFile({ fileSystem }: Services, uri: string): Promise<boolean> {
   const firstBytes = await fileSystem.readBytes(uri, ZIP_SIGNATURE.length);
   return ZIP_SIGNATURE.every((byte, index) => firstBytes[index] === byte);
@@ -81,9 +86,4 @@ export async function extractEntries(
     }
     completedCount += batch.length;
   }
-}
-
-function assertEntrySize({ path, bytes }: ArchiveEntry, actualBytes: number | null): void {
-  if (actualBytes === bytes) return;
-  throw new TransferError('unreadable', `Entry ${path} has size ${actualBytes}; expected ${bytes}`);
 }

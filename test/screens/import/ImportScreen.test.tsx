@@ -46,6 +46,18 @@ test('a choice for one duplicate overrides the choice for all', async () => {
   expect(screen.getByLabelText('2 new saves')).toBeOnTheScreen();
 });
 
+test('Cancel while the file is being read closes the screen', async () => {
+  const device = await createTestDevice();
+  const resumeCopying = pauseCopying(device);
+  await openImport(device);
+  await screen.findByText('Reading the file');
+
+  await pressControl('Cancel');
+  await resumeCopying();
+
+  expect(await screen.findByRole('button', { name: 'Back up vault' })).toBeOnTheScreen();
+});
+
 test('closing the review deletes the extracted files', async () => {
   const device = await createTestDevice();
   await openImport(device);

@@ -35,7 +35,7 @@ test('the review shows what the backup holds and what it replaces', async () => 
   await openRestoreOverSave();
 
   expect(await screen.findByLabelText('3 saves')).toBeOnTheScreen();
-  expect(screen.getByText(/^The 1 save on this phone will be removed/)).toBeOnTheScreen();
+  expect(screen.getByText(/^1 save on this phone will be removed/)).toBeOnTheScreen();
 });
 
 test('the vault cannot be replaced until the whole word is typed', async () => {

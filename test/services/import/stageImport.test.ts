@@ -93,3 +93,12 @@ test('bookmark parts that together exceed the size limit are not extracted', asy
   });
   expect(extractEntries).not.toHaveBeenCalled();
 });
+
+test('a link that is repeated a thousand times keeps every note', async () => {
+  const notes = Array.from({ length: 1_000 }, (_, index) => `Note ${index}`);
+  const csv = ['url,note', ...notes.map(note => `https://example.com/dal,${note}`)].join('\n');
+
+  const { saves } = await stageImportContent(await createTestDevice(), csv);
+
+  expect(saves).toMatchObject([{ note: notes.join('\n\n') }]);
+});

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createLockedDevice } from '@test/support/createLockedDevice';
 import { createTestDevice, type TestDevice } from '@test/support/createTestDevice';
@@ -72,4 +72,19 @@ test('a share menu that fails to open is reported, and "Share again" reopens it'
   await pressControl('Share again');
 
   expect(device.shareMenu.sharedFiles).toHaveLength(1);
+});
+
+test('a package is shared after the trial too, and Done ends the selection', async () => {
+  const device = await createLockedDevice();
+  await insertTestSave(device, { personalTitle: 'Best dal' });
+  await renderApp(device);
+  fireEvent(await screen.findByRole('button', { name: 'Best dal' }), 'longPress');
+  await pressControl('More actions');
+  await pressControl('Share package');
+
+  await pressControl('Create package');
+  await pressControl('Done');
+
+  expect(device.shareMenu.sharedFiles).toHaveLength(1);
+  expect(await screen.findByRole('button', { name: 'Paste link' })).toBeOnTheScreen();
 });
