@@ -8,7 +8,7 @@ import type { TableName, TableRow } from './tables';
 import { insertTopics } from './topicRepository';
 
 /** The rows of every table. A Topic's `nameKey` and the search index are derived from them. */
-export type VaultTables = {
+type VaultTables = {
   [Table in TableName]: Table extends 'topic' ? Topic[] : TableRow<Table>[];
 };
 

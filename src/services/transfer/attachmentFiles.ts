@@ -7,7 +7,7 @@ import type { ReportProgress } from '@/types/task';
 import type { ArchiveEntry } from './archive';
 
 /** An attachment with an unused `localPath`, and the path that it had in its archive. */
-export interface RelocatedAttachment extends Attachment {
+interface RelocatedAttachment extends Attachment {
   entryPath: string;
 }
 
