@@ -74,7 +74,7 @@ export async function createBackupBytes(device: TestDevice) {
 }
 
 export function stageImportContent(device: TestDevice, content: FileContent) {
-  return stageImport(device, setPickedFile(device, content), ignoreProgress);
+  return stageImport(device, setPickedFile(device, content), 'Shared moment', ignoreProgress);
 }
 
 export function stageBackupContent(device: TestDevice, content: FileContent) {

@@ -14,7 +14,9 @@ import { ImportFlow } from './ImportFlow';
 export const ImportScreen = ({ route }: ScreenProps<'Import'>): ReactElement => {
   const { t } = useTranslation();
   const { file } = route.params;
-  const task = useStagedFile(file, stageImport);
+  const task = useStagedFile(file, (services, pickedFile, reportProgress) =>
+    stageImport(services, pickedFile, t('saves.sharedMoment'), reportProgress)
+  );
   const startImport = useStartImport();
 
   return (

@@ -6,6 +6,7 @@ import type { ReportProgress } from '@/types/task';
 import type { ImportedSave } from '@/types/transfer';
 import { splitIntoBatches } from '@/utils/collections/splitIntoBatches';
 import { parseLink } from '@/utils/links/parseLink';
+import { addLinkMoment } from '@/utils/saves/addLinkMoment';
 import { buildSave } from '@/utils/saves/buildSave';
 
 import { BookmarkFileError } from './BookmarkFileError';
@@ -59,10 +60,21 @@ async function readRows(
   return rows;
 }
 
-function buildImportedSave(bookmark: Bookmark, id: string, defaultTime: number): ImportedSave {
+/** With a `momentLabel`, a time in the link becomes a moment. */
+function buildImportedSave(
+  { generateId }: Services,
+  bookmark: Bookmark,
+  defaultTime: number,
+  momentLabel: string | null
+): ImportedSave {
+  const link = parseLink(bookmark.url);
   const createdAt = bookmark.createdAt ?? defaultTime;
-  const { topicIds, ...emptySave } = buildSave(parseLink(bookmark.url), id, createdAt);
-  return { ...emptySave, ...bookmark, createdAt };
+  const save = { ...buildSave(link, generateId(), createdAt), ...bookmark, createdAt };
+  const { topicIds, ...importedSave } =
+    momentLabel === null
+      ? save
+      : addLinkMoment(save, { seconds: link.startSeconds, label: momentLabel }, generateId);
+  return { ...importedSave, topicNames: bookmark.topicNames };
 }
 
 /**
@@ -72,12 +84,16 @@ function buildImportedSave(bookmark: Bookmark, id: string, defaultTime: number):
 export async function readBookmarkFiles(
   services: Services,
   localFileUris: readonly string[],
+  sharedMomentLabel: string,
   reportProgress: ReportProgress
 ): Promise<BookmarkImport> {
   await assertTotalSize(services, localFileUris);
   const rows = await readRows(services, localFileUris, reportProgress);
   const readDate = createDateReader(rows);
   const importTime = services.clock.getTime();
+  const isAppExport = rows.every(row => row.isAppExport);
+  // The user may have removed that moment from an exported save; a merge must not restore it.
+  const momentLabel = isAppExport ? null : sharedMomentLabel;
   const saves: ImportedSave[] = [];
   const skippedRows: SkippedRow[] = [];
 
@@ -88,11 +104,11 @@ export async function readBookmarkFiles(
     skippedRows.push(...result.skippedRows);
     for (const bookmark of result.bookmarks) {
       // Descending times keep undated bookmarks in file order, since the Vault lists newest first.
-      saves.push(buildImportedSave(bookmark, services.generateId(), importTime - saves.length));
+      saves.push(buildImportedSave(services, bookmark, importTime - saves.length, momentLabel));
     }
   }
 
   const hasLinks = saves.length > 0 || skippedRows.some(row => row.reason === 'extraCells');
   if (!hasLinks) throw new BookmarkFileError('noLinks');
-  return { saves, skippedRows, isAppExport: rows.every(row => row.isAppExport) };
+  return { saves, skippedRows, isAppExport };
 }

@@ -2,6 +2,7 @@ import type { Services } from '@/services/Services';
 import type { PreviewResponse } from '@/types/preview';
 import type { SaveAggregate } from '@/types/save';
 import type { ParsedLink } from '@/utils/links/parseLink';
+import { addLinkMoment } from '@/utils/saves/addLinkMoment';
 import { applyPreview } from '@/utils/saves/applyPreview';
 import { buildSave } from '@/utils/saves/buildSave';
 import { getSharedSeconds } from '@/utils/saves/getSharedSeconds';
@@ -21,13 +22,10 @@ export function buildCapturedSave(
   { clock, generateId }: Pick<Services, 'clock' | 'generateId'>,
   { link, previewResponse, momentLabel, fields }: CaptureInput
 ): SaveAggregate {
-  const saveId = generateId();
-  const seconds = getSharedSeconds(link, previewResponse);
-  const moments =
-    seconds === null
-      ? []
-      : [{ id: generateId(), saveId, label: momentLabel, seconds, fromLink: true }];
-
-  const save = { ...buildSave(link, saveId, clock.getTime()), ...fields, moments };
+  const save = addLinkMoment(
+    { ...buildSave(link, generateId(), clock.getTime()), ...fields },
+    { seconds: getSharedSeconds(link, previewResponse), label: momentLabel },
+    generateId
+  );
   return previewResponse ? applyPreview(save, previewResponse) : save;
 }

@@ -1,5 +1,5 @@
 import type { SkippedRow } from '@/services/bookmarks/bookmarkTypes';
-import type * as BookmarkReader from '@/services/bookmarks/readBookmarkFiles';
+import { readBookmarkFiles } from '@/services/bookmarks/readBookmarkFiles';
 import { convertPackagedSave } from '@/services/packages/convertPackagedSave';
 import { readPackage } from '@/services/packages/readPackage';
 import type { Services } from '@/services/Services';
@@ -31,14 +31,16 @@ export interface StagedImport extends ImportContent, StagedInput {
 async function readBookmarks(
   services: Services,
   fileUris: string[],
+  sharedMomentLabel: string,
   reportProgress: ReportProgress
 ): Promise<ImportContent> {
-  // Loaded on demand, so that start-up does not evaluate the text decoders and parsers.
-  const {
-    readBookmarkFiles,
-  }: typeof BookmarkReader = require('@/services/bookmarks/readBookmarkFiles');
-  const { saves, skippedRows } = await readBookmarkFiles(services, fileUris, reportProgress);
-  const foldedSaves = foldRepeatedLinks(saves);
+  const { saves, skippedRows, isAppExport } = await readBookmarkFiles(
+    services,
+    fileUris,
+    sharedMomentLabel,
+    reportProgress
+  );
+  const foldedSaves = isAppExport ? saves : foldRepeatedLinks(saves);
   const repeatedLinkCount = saves.length - foldedSaves.length;
   return { kind: 'bookmarks', saves: foldedSaves, skippedRows, repeatedLinkCount };
 }
@@ -47,16 +49,17 @@ async function readImportContent(
   services: Services,
   fileUri: string,
   stagingUri: string,
+  sharedMomentLabel: string,
   reportProgress: ReportProgress
 ): Promise<ImportContent> {
   const isArchive = await isZipFile(services, fileUri);
-  if (!isArchive) return readBookmarks(services, [fileUri], reportProgress);
+  if (!isArchive) return readBookmarks(services, [fileUri], sharedMomentLabel, reportProgress);
 
   const archive = await openArchive(services, fileUri, stagingUri);
   const manifest = await readManifest(services, archive, reportProgress);
   if (!manifest) {
     const fileUris = await extractBookmarkFiles(services, archive, reportProgress);
-    return readBookmarks(services, fileUris, reportProgress);
+    return readBookmarks(services, fileUris, sharedMomentLabel, reportProgress);
   }
 
   const packagedSaves = await readPackage(services, archive, manifest, reportProgress);
@@ -71,10 +74,17 @@ async function readImportContent(
 export function stageImport(
   services: Services,
   file: PickedFile,
+  sharedMomentLabel: string,
   reportProgress: ReportProgress
 ): Promise<StagedImport> {
   return readPickedFile(services, file, reportProgress, async (copyUri, stagingUri) => {
-    const content = await readImportContent(services, copyUri, stagingUri, reportProgress);
+    const content = await readImportContent(
+      services,
+      copyUri,
+      stagingUri,
+      sharedMomentLabel,
+      reportProgress
+    );
     return { ...content, duplicates: await findImportDuplicates(services.database, content.saves) };
   });
 }

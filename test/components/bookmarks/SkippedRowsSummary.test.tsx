@@ -1,5 +1,3 @@
-import '@test/support/preloadTextDecoders';
-
 import { screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '@test/support/createTestDevice';

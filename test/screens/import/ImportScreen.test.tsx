@@ -1,5 +1,3 @@
-import '@test/support/preloadTextDecoders';
-
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createLockedDevice } from '@test/support/createLockedDevice';

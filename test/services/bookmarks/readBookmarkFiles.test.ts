@@ -1,5 +1,3 @@
-import '@test/support/preloadTextDecoders';
-
 import { MAX_BOOKMARK_COUNT, MAX_BOOKMARK_FILE_BYTES } from '@/constants/limits';
 import { createI18n } from '@/i18n/createI18n';
 import { getBookmarkErrorMessage } from '@/services/bookmarks/getBookmarkErrorMessage';
@@ -16,7 +14,7 @@ async function readParts(parts: (string | Buffer)[], reportProgress = ignoreProg
     device.fileSystem.writeBytes(uri, new Uint8Array(Buffer.from(part)));
     return uri;
   });
-  return readBookmarkFiles(device, uris, reportProgress);
+  return readBookmarkFiles(device, uris, 'Shared moment', reportProgress);
 }
 
 test('builds a classified save that has a personal title and no preview', async () => {
@@ -61,7 +59,12 @@ test('rejects parts whose total size is over the limit, without reading them', a
   jest.spyOn(device.fileSystem, 'getFileSize').mockResolvedValue(MAX_BOOKMARK_FILE_BYTES / 2 + 1);
   const readBytes = jest.spyOn(device.fileSystem, 'readBytes');
 
-  const result = readBookmarkFiles(device, ['file:///a.csv', 'file:///b.csv'], ignoreProgress);
+  const result = readBookmarkFiles(
+    device,
+    ['file:///a.csv', 'file:///b.csv'],
+    'Shared moment',
+    ignoreProgress
+  );
 
   await expect(result).rejects.toMatchObject({ reason: 'fileTooLarge' });
   expect(readBytes).not.toHaveBeenCalled();

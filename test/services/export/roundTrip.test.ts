@@ -1,5 +1,3 @@
-import '@test/support/preloadTextDecoders';
-
 import fc from 'fast-check';
 
 import { readBookmarkFiles } from '@/services/bookmarks/readBookmarkFiles';
@@ -51,7 +49,7 @@ describe.each([
 
   async function readExportedFile(device: TestDevice) {
     const { uri } = await exportSaves(device, request, ignoreProgress);
-    return readBookmarkFiles(device, [uri], ignoreProgress);
+    return readBookmarkFiles(device, [uri], 'Shared moment', ignoreProgress);
   }
 
   test('is read back with the same fields and Topics', async () => {

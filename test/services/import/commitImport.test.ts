@@ -1,5 +1,3 @@
-import '@test/support/preloadTextDecoders';
-
 import { listTopics } from '@/database/topicRepository';
 import { commitImport } from '@/services/import/commitImport';
 import { createTestDevice } from '@test/support/createTestDevice';

@@ -1,10 +1,11 @@
-import '@test/support/preloadTextDecoders';
-
 import { MAX_BOOKMARK_FILE_BYTES } from '@/constants/limits';
+import { exportSaves } from '@/services/export/exportSaves';
 import { createTestDevice } from '@test/support/createTestDevice';
+import { buildExportRequest } from '@test/support/exportText';
 import { insertTestSave } from '@test/support/testRows';
 import {
   buildZip,
+  ignoreProgress,
   readFixture,
   setManifestValue,
   stageImportContent,
@@ -101,4 +102,25 @@ test('a link that is repeated a thousand times keeps every note', async () => {
   const { saves } = await stageImportContent(await createTestDevice(), csv);
 
   expect(saves).toMatchObject([{ note: notes.join('\n\n') }]);
+});
+
+test('bookmarks of one video at several times become one save with a moment for each', async () => {
+  const links = 'https://youtu.be/aB3dE_f-9Xk?t=250\nhttps://youtu.be/aB3dE_f-9Xk?t=95';
+
+  const { saves } = await stageImportContent(await createTestDevice(), links);
+
+  expect(saves).toMatchObject([
+    { moments: [{ seconds: 95, label: 'Shared moment' }, { seconds: 250 }] },
+  ]);
+});
+
+test('separate saves of one link stay separate in the app’s own export', async () => {
+  const device = await createTestDevice();
+  await insertTestSave(device, { url: 'https://example.com/dal', note: 'Mild' });
+  await insertTestSave(device, { url: 'https://example.com/dal', note: 'Hot' });
+  const { uri } = await exportSaves(device, buildExportRequest('csv'), ignoreProgress);
+
+  const { saves } = await stageImportContent(device, await device.fileSystem.readBytes(uri));
+
+  expect(saves).toMatchObject([{ note: 'Hot' }, { note: 'Mild' }]);
 });

@@ -1,5 +1,3 @@
-import '@test/support/preloadTextDecoders';
-
 import { once } from 'node:events';
 import {
   createServer,

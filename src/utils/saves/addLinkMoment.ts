@@ -1,0 +1,13 @@
+import type { SaveAggregate } from '@/types/save';
+
+/** Returns `save` with a moment for the time in its link; unchanged when `seconds` is null. */
+export function addLinkMoment(
+  save: SaveAggregate,
+  { seconds, label }: { seconds: number | null; label: string },
+  generateId: () => string
+): SaveAggregate {
+  if (seconds === null) return save;
+
+  const moment = { id: generateId(), saveId: save.id, label, seconds, fromLink: true };
+  return { ...save, moments: [...save.moments, moment] };
+}
