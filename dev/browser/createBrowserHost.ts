@@ -16,11 +16,20 @@ import { loadPersistedFiles } from './loadPersistedFiles';
 
 const MENU_KEY = 'F2';
 
+/** Unlike a phone, a browser scrolls a clipped view to show the focused field of a rising sheet. */
+function resetClippedScroll({ target }: Event): void {
+  if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === 'hidden') {
+    target.scrollTop = 0;
+  }
+}
+
 export async function createBrowserHost(): Promise<DevelopmentHost> {
   // The bottom sheet's input calls this on blur; react-native-web has only the older name.
   Object.assign(TextInput.State, {
     currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
   });
+
+  window.addEventListener('scroll', resetClippedScroll, true);
 
   const files = await loadPersistedFiles();
   const fakes = createFakeAdapters({

@@ -17,6 +17,8 @@ export const MAX_LINK_LABEL_LENGTH = 200;
 export const MAX_TOPIC_NAME_LENGTH = 40;
 export const MAX_TRY_LIST_NAME_LENGTH = 60;
 export const MAX_ATTACHMENT_BYTES = 25 * BYTES_PER_MEGABYTE;
+/** Edit Save renders every row, so a larger paste of chapters or steps would freeze it. */
+export const MAX_ROWS_PER_PASTE = 200;
 
 // Lists
 export const VAULT_PAGE_SIZE = 50;

@@ -1,5 +1,4 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
 
 import { createTestDevice } from '@test/support/createTestDevice';
 import { renderApp } from '@test/support/renderApp';
@@ -10,9 +9,6 @@ import {
   listStoredSaves,
 } from '@test/support/testRows';
 import { fillField, pressControl } from '@test/support/userActions';
-
-// Reorderable rows observe their scroll view by its native tag, which Jest's mock lacks.
-jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 
 test('check 5: deleting one of the two Topics of a save leaves it in the other only', async () => {
   const device = await createTestDevice();

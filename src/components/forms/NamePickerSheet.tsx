@@ -15,8 +15,8 @@ import { ModalSheet } from '@/components/ui/ModalSheet';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 import { SheetHeader } from '@/components/ui/SheetHeader';
 import { Spinner } from '@/components/ui/Spinner';
-import { TextField } from '@/components/ui/TextField';
-import { foldText } from '@/utils/text/foldText';
+import { SearchField } from '@/components/ui/SearchField';
+import { filterByName } from '@/utils/text/filterByName';
 
 interface NamedItem {
   id: string;
@@ -69,8 +69,7 @@ const NamePicker = (props: NamePickerSheetProps): ReactElement => {
   const { selectedIds, pendingId, createAction } = props;
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const foldedQuery = foldText(query.trim());
-  const matchingItems = props.items.filter(item => foldText(item.name).includes(foldedQuery));
+  const matchingItems = filterByName(props.items, query);
 
   const renderMark = (id: string): ReactElement => {
     if (id === pendingId) return <Spinner />;
@@ -116,16 +115,7 @@ const NamePicker = (props: NamePickerSheetProps): ReactElement => {
         action={{ label: t(selectedIds ? 'common.done' : 'common.cancel'), onPress: props.onClose }}
       />
       {props.toolbar}
-      <TextField
-        icon="search-outline"
-        label={props.searchLabel}
-        placeholder={props.searchLabel}
-        value={query}
-        autoCorrect={false}
-        returnKeyType="search"
-        onChangeText={setQuery}
-        onClear={() => setQuery('')}
-      />
+      <SearchField label={props.searchLabel} value={query} onChangeText={setQuery} />
       <BottomSheetFlatList
         data={matchingItems}
         renderItem={renderItem}

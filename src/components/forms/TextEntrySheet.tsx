@@ -7,7 +7,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { ModalSheet } from '@/components/ui/ModalSheet';
 import { SheetHeader } from '@/components/ui/SheetHeader';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
-import { useConfirmation } from '@/hooks/app/useConfirmation';
+import { useConfirmDiscard } from '@/hooks/app/useConfirmDiscard';
 
 interface TextEntrySheetProps {
   title: string;
@@ -65,25 +65,15 @@ const TextEntryForm = (props: TextEntryFormProps): ReactElement => {
 
 /** A form with one text field. Once its text has changed, only a confirmed Cancel discards it. */
 export const TextEntrySheet = (props: TextEntrySheetProps): ReactElement => {
-  const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
+  const confirmDiscard = useConfirmDiscard();
   const [hasChanges, setHasChanges] = useState(false);
-
-  const confirmDiscard = (): void =>
-    requestConfirmation({
-      title: t('common.discardTitle'),
-      message: t('common.discardMessage'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      onConfirm: props.onClose,
-    });
 
   return (
     <ModalSheet isDismissible={!hasChanges} onClose={props.onClose}>
       <TextEntryForm
         {...props}
         onTextChange={text => setHasChanges(text !== props.initialText)}
-        onClose={hasChanges ? confirmDiscard : props.onClose}
+        onClose={hasChanges ? () => confirmDiscard(props.onClose) : props.onClose}
       />
     </ModalSheet>
   );

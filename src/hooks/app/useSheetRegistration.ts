@@ -10,17 +10,18 @@ import { useIncomingShareHold } from './useIncomingShareHold';
 /** Makes the calling sheet modal while it is mounted. */
 export function useSheetRegistration(onBack: (() => void) | undefined): { isTopSheet: boolean } {
   const sheetId = useId();
-  const sheetStore = useStores().sheet;
+  const { sheet: sheetStore, snackbar: snackbarStore } = useStores();
   const isTopSheet = useStore(sheetStore, state => state.openSheetIds.at(-1) === sheetId);
 
   useBackHandler(isTopSheet, () => onBack?.());
   useIncomingShareHold(true);
 
   useEffect(() => {
-    // The keyboard of a field behind the sheet would cover it.
+    // The keyboard and the snackbar of the screen behind would cover the sheet.
     Keyboard.dismiss();
+    snackbarStore.getState().hideSnackbar();
     return sheetStore.getState().registerSheet(sheetId);
-  }, [sheetStore, sheetId]);
+  }, [sheetStore, snackbarStore, sheetId]);
 
   return { isTopSheet };
 }

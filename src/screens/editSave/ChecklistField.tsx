@@ -3,6 +3,7 @@ import { type FieldPath, useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ReorderableRows } from '@/components/ui/ReorderableRows';
+import { moveItem } from '@/utils/collections/moveItem';
 
 import { ActionRow } from './ActionRow';
 import { BLANK_STEP, type EditSaveValues } from './editSaveValues';
@@ -27,17 +28,11 @@ export const ChecklistField = (): ReactElement => {
     setNewestFieldName(`steps.${Math.max(...stepIndexes)}.text`);
   };
 
-  const moveStep = (fromIndex: number, toIndex: number): void => {
-    const order = [...stepOrder];
-    const movedIndexes = order.splice(fromIndex, 1);
-    setStepOrder(order.toSpliced(toIndex, 0, ...movedIndexes));
-  };
-
   return (
     <ReorderableRows
       items={stepOrder}
       getKey={stepIndex => `step-${stepIndex}`}
-      onMove={moveStep}
+      onMove={(fromIndex, toIndex) => setStepOrder(moveItem(stepOrder, fromIndex, toIndex))}
       renderRow={(stepIndex, rowIndex, handle) => (
         <StepRow
           stepIndex={stepIndex}

@@ -3,7 +3,7 @@ import { useFieldArray, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/ui/RowGroup';
-import { MAX_SHARED_TEXT_LENGTH } from '@/constants/limits';
+import { MAX_ROWS_PER_PASTE, MAX_SHARED_TEXT_LENGTH } from '@/constants/limits';
 import { useServices } from '@/context/ServicesContext';
 import { useSnackbar } from '@/hooks/app/useSnackbar';
 import { type Chapter, parseChapterList } from '@/utils/time/parseChapterList';
@@ -11,7 +11,7 @@ import { type Chapter, parseChapterList } from '@/utils/time/parseChapterList';
 import { ActionRow } from './ActionRow';
 import { BLANK_MOMENT, type EditSaveValues, hasText } from './editSaveValues';
 import { MomentRow } from './MomentRow';
-import { buildChapterRows, MAX_ROWS_PER_PASTE } from './pastedRows';
+import { buildChapterRows } from './pastedRows';
 
 export const MomentsField = (): ReactElement => {
   const { t } = useTranslation();

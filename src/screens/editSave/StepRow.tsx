@@ -3,10 +3,11 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { MAX_ROWS_PER_PASTE } from '@/constants/limits';
 import { useSnackbar } from '@/hooks/app/useSnackbar';
 
 import { type EditSaveValues, hasText } from './editSaveValues';
-import { MAX_ROWS_PER_PASTE, splitLines } from './pastedRows';
+import { splitLines } from './pastedRows';
 import { RemovableRow } from './RemovableRow';
 import { WrappingInput } from './WrappingInput';
 

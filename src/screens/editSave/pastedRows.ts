@@ -4,9 +4,6 @@ import { parseTimestamp } from '@/utils/time/parseTimestamp';
 
 import { BLANK_MOMENT, type MomentValues } from './editSaveValues';
 
-/** The form renders every row, so a larger paste would freeze it. */
-export const MAX_ROWS_PER_PASTE = 200;
-
 /** Matches the `\r\n` in `Mix\r\nKnead`, and a run of line breaks as one. */
 const LINE_BREAKS_PATTERN = /[\r\n]+/;
 

@@ -2,96 +2,68 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatSaveCount } from '@/components/topics/formatSaveCount';
-import { TopicCover } from '@/components/topics/TopicCover';
-import type { MenuItem } from '@/components/ui/MenuSheet';
-import { ReorderableRows } from '@/components/ui/ReorderableRows';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import { Touchable } from '@/components/ui/Touchable';
+import { SearchField } from '@/components/ui/SearchField';
 import { Typography } from '@/components/ui/Typography';
-import { useStackNavigation } from '@/hooks/app/useStackNavigation';
-import { useReorderTopics } from '@/hooks/topics/topicMutations';
-import { useTrialStatus } from '@/hooks/trial/useTrialStatus';
 import type { TopicSummary } from '@/types/topic';
+import { filterByName } from '@/utils/text/filterByName';
 
-import { TopicMenuButton } from './TopicMenuButton';
+import { ReorderableTopics } from './ReorderableTopics';
+import { TopicRow } from './TopicRow';
 
-const MOVE_DIRECTIONS = [
-  { labelKey: 'edit.reorder.moveUp', icon: 'arrow-up', offset: -1 },
-  { labelKey: 'edit.reorder.moveDown', icon: 'arrow-down', offset: 1 },
-] as const;
-
-const TopicLink = ({ topic }: { topic: TopicSummary }): ReactElement => {
-  const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const caption = formatSaveCount(t, topic.saveCount);
-
-  return (
-    <Touchable
-      label={topic.name}
-      accessibilityHint={caption}
-      onPress={() => navigation.navigate('Topic', { topicId: topic.id })}
-      className="flex-1 flex-row items-center gap-3 py-2.5 pl-1"
-    >
-      <TopicCover topic={topic} size={54} />
-      <View className="flex-1 gap-0.5">
-        <Typography weight="semibold" numberOfLines={2}>
-          {topic.name}
-        </Typography>
-        <Typography variant="caption" color="textMuted">
-          {caption}
-        </Typography>
-      </View>
-    </Touchable>
-  );
-};
+/** Draggable rows are not virtualised, and an import can create thousands of Topics. */
+const PAGE_SIZE = 30;
 
 export const TopicRows = ({ topics }: { topics: TopicSummary[] }): ReactElement => {
   const { t } = useTranslation();
-  const isLocked = useTrialStatus().kind === 'ended';
-  const reorderTopics = useReorderTopics();
-  const orderedTopics = reorderTopics.pendingInput ?? topics;
-  // A dropped row keeps its new index until `items` changes, so a locked move needs a remount.
-  const [resetCount, setResetCount] = useState(0);
+  const [query, setQuery] = useState('');
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const matchingTopics = filterByName(topics, query);
 
-  const moveTopic = (fromIndex: number, toIndex: number): void => {
-    const movedTopics = orderedTopics.slice(fromIndex, fromIndex + 1);
-    const newOrder = orderedTopics.toSpliced(fromIndex, 1).toSpliced(toIndex, 0, ...movedTopics);
-    if (isLocked) setResetCount(resetCount + 1);
-    reorderTopics.mutate(newOrder);
-  };
-
-  const buildMoveItems = (index: number): MenuItem[] =>
-    MOVE_DIRECTIONS.filter(({ offset }) => orderedTopics[index + offset] !== undefined).map(
-      ({ labelKey, icon, offset }) => ({
-        label: t(labelKey),
-        icon,
-        onPress: () => moveTopic(index, index + offset),
-      })
+  const renderRows = (): ReactElement => {
+    if (query === '') return <ReorderableTopics topics={topics} visibleCount={visibleCount} />;
+    if (matchingTopics.length === 0) {
+      return (
+        <EmptyState
+          icon="search"
+          tone="muted"
+          title={t('common.noMatches')}
+          message={t('common.noNameMatches')}
+        />
+      );
+    }
+    return (
+      <RowGroup>
+        {matchingTopics.slice(0, visibleCount).map(topic => (
+          <TopicRow key={topic.id} topic={topic} />
+        ))}
+      </RowGroup>
     );
+  };
 
   return (
     <ScrollScreen>
-      <ReorderableRows
-        key={resetCount}
-        items={orderedTopics}
-        getKey={topic => topic.id}
-        onMove={moveTopic}
-        renderRow={(topic, index, handle) => (
-          <View className="flex-row items-center pr-1">
-            {handle}
-            <TopicLink topic={topic} />
-            <TopicMenuButton
-              topic={topic}
-              iconColor="textMuted"
-              extraItems={buildMoveItems(index)}
-            />
-          </View>
+      <View className="gap-3">
+        {(topics.length > PAGE_SIZE || query !== '') && (
+          <SearchField label={t('topics.find')} value={query} onChangeText={setQuery} />
         )}
-      />
-      <Typography variant="caption" color="textMuted" className="px-4 pt-3 text-center">
-        {t('topics.reorderHint')}
-      </Typography>
+        {renderRows()}
+        {matchingTopics.length > visibleCount && (
+          <ActionButton
+            label={t('topics.showMore')}
+            variant="secondary"
+            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          />
+        )}
+        {query === '' && (
+          <Typography variant="caption" color="textMuted" className="px-4 text-center">
+            {t('topics.reorderHint')}
+          </Typography>
+        )}
+      </View>
     </ScrollScreen>
   );
 };

@@ -7,7 +7,7 @@ import { BackButton } from '@/components/ui/BackButton';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { TextField } from '@/components/ui/TextField';
+import { SearchField } from '@/components/ui/SearchField';
 import { useServices } from '@/context/ServicesContext';
 import { useDiscardGuard } from '@/hooks/app/useDiscardGuard';
 import { useStackNavigation } from '@/hooks/app/useStackNavigation';
@@ -46,17 +46,7 @@ const SavePicker = ({ tryList, entries }: TryListContent): ReactElement => {
     <>
       <ScreenHeader title={t('tryLists.addSaves')} left={<BackButton kind="close" />} />
       <View className="px-4 pb-2 pt-1">
-        <TextField
-          icon="search-outline"
-          label={t('tryLists.findSave')}
-          placeholder={t('tryLists.findSave')}
-          value={query}
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="search"
-          onChangeText={setQuery}
-          onClear={() => setQuery('')}
-        />
+        <SearchField label={t('tryLists.findSave')} value={query} onChangeText={setQuery} />
       </View>
       <CandidateList
         query={query}

@@ -1,14 +1,11 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { ScrollView, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
 
 import { fillField, pressControl } from '@test/support/userActions';
 
 import { openEditor, submitEditor } from './editorActions';
 
 const STEPS = [{ text: 'Mix', done: true }, { text: 'Knead' }, { text: 'Bake' }];
-
-// Sortable rows observe the scroll view by its native tag, which Jest's ScrollView lacks.
-jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 
 const focusMock = jest.mocked(TextInput.prototype.focus);
 beforeEach(() => focusMock.mockClear());

@@ -1,5 +1,4 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
 
 import { findOrCreateTopics, listTopics } from '@/database/topicRepository';
 import { createTestDevice, type TestDevice } from '@test/support/createTestDevice';
@@ -7,9 +6,6 @@ import { failSql } from '@test/support/failSql';
 import { renderApp } from '@test/support/renderApp';
 import { insertTestSave, insertTestTopic, listStoredSaves } from '@test/support/testRows';
 import { fillField, pressControl } from '@test/support/userActions';
-
-// Reorderable rows observe their scroll view by its native tag, which Jest's mock lacks.
-jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 
 let device: TestDevice;
 
@@ -146,4 +142,21 @@ test('unticking a Topic on Save Detail removes the membership', async () => {
 
   await screen.findByRole('checkbox', { name: 'Guitar', checked: false });
   expect(await listStoredSaves(device)).toMatchObject([{ topicIds: [] }, { topicIds: [] }]);
+});
+
+describe('with 200 Topics', () => {
+  beforeEach(() => openTopics(...Array.from({ length: 200 }, (_, index) => `Tag ${index + 1}`)));
+
+  test('a Topic beyond the first page is found by name', async () => {
+    await fillField('Find a Topic', 'tag 199');
+
+    expect(await screen.findByText('Tag 199')).toBeOnTheScreen();
+  });
+
+  test('"Show more" adds the next page', async () => {
+    await pressControl('Show more');
+
+    expect(await screen.findByText('Tag 60')).toBeOnTheScreen();
+    expect(screen.queryByText('Tag 61')).toBeNull();
+  });
 });
