@@ -52,7 +52,7 @@ test('check 9: 15 days after the first save, Edit opens the paywall while search
   expect(await screen.findByText(PAYWALL_TITLE)).toBeOnTheScreen();
 
   await pressControls('Close > Back > Search');
-  fireEvent.changeText(await screen.findByPlaceholderText(/^Search notes/), 'starter');
+  fireEvent.changeText(await screen.findByPlaceholderText('Notes, moments, titles'), 'starter');
   expect(await screen.findByText('Feed the starter')).toBeOnTheScreen();
 
   await pressControls('Back > Settings > Export all saves > Spreadsheet (CSV)');
