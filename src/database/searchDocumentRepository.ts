@@ -47,16 +47,6 @@ function buildTextFields(name: SearchFieldName, texts: readonly string[]): Searc
   return texts.map(text => ({ name, text }));
 }
 
-/** Defers `getText`, because most results match in an earlier field and never parse their URL. */
-function buildLazyField(name: SearchFieldName, getText: () => string): SearchField {
-  return {
-    name,
-    get text() {
-      return getText();
-    },
-  };
-}
-
 function buildFields(row: DocumentRow): SearchField[] {
   return [
     { name: 'title', text: getDisplayTitle(row) },
@@ -72,8 +62,8 @@ function buildFields(row: DocumentRow): SearchField[] {
     ...buildTextFields('result', row.resultNotes),
     ...buildTextFields('topic', row.topicNames),
     // Before the creator, which falls back to the host.
-    buildLazyField('link', () => getReadableLink(row)),
-    buildLazyField('creator', () => getDisplayCreator(row)),
+    { name: 'link', text: getReadableLink(row) },
+    { name: 'creator', text: getDisplayCreator(row) },
   ];
 }
 
