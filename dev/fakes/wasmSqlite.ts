@@ -32,8 +32,14 @@ export function createWasmConnection(database: Database): SqlConnection {
       database.exec({ sql, bind: buildBinding(parameters) });
     },
     async selectAll<Row>(sql: string, parameters: readonly SqlValue[]) {
-      // The library's rows have no prototype, and their shape is the caller's declaration.
-      return database.selectObjects(sql, buildBinding(parameters)).map(row => ({ ...row }) as Row);
+      const columnNames: string[] = [];
+      const bind = buildBinding(parameters);
+      // `selectObjects` would read the column names again for every row.
+      const rows = database.exec({ sql, bind, columnNames, returnValue: 'resultRows' });
+      // The shape of a row is the caller's declaration.
+      return rows.map(
+        values => Object.fromEntries(columnNames.map((name, index) => [name, values[index]])) as Row
+      );
     },
   };
 }

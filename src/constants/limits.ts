@@ -23,6 +23,13 @@ export const MAX_ROWS_PER_PASTE = 200;
 // Lists
 export const VAULT_PAGE_SIZE = 50;
 export const MAX_HISTORY_EVENTS = 50;
+
+// Search
+/** About two screens of result cards. Each keystroke loads and highlights this many. */
+export const SEARCH_PAGE_SIZE = 10;
+export const MAX_QUERY_LENGTH = 200;
+/** More matches are shown as "200+". */
+export const MAX_COUNTED_MATCHES = 200;
 export const MAX_RECENT_SEARCHES = 10;
 
 // Import and restore

@@ -61,9 +61,20 @@ function buildFields(row: DocumentRow): SearchField[] {
     ...buildTextFields('checklist', row.checklistTexts),
     ...buildTextFields('result', row.resultNotes),
     ...buildTextFields('topic', row.topicNames),
-    // Before the creator, which falls back to the host.
-    { name: 'link', text: getReadableLink(row) },
-    { name: 'creator', text: getDisplayCreator(row) },
+    // Getters, because parsing the URL is slow and most results have matched an earlier field.
+    // The link precedes the creator, which falls back to the host.
+    {
+      name: 'link',
+      get text() {
+        return getReadableLink(row);
+      },
+    },
+    {
+      name: 'creator',
+      get text() {
+        return getDisplayCreator(row);
+      },
+    },
   ];
 }
 

@@ -1,6 +1,6 @@
 import type { SaveFilter } from '@/types/saveFilter';
 import type { SqlExecutor } from '@/types/sql';
-import { TRIGRAM_LENGTH } from '@/utils/search/indexText';
+import { isShortTerm } from '@/utils/search/indexText';
 import { buildMatchExpression, buildTitleExpression } from '@/utils/search/matchExpressions';
 
 import { buildFilterCondition } from './buildFilterCondition';
@@ -11,8 +11,8 @@ export interface SearchCriteria {
   filter: SaveFilter;
 }
 
-export interface MatchCounts {
-  matchCount: number;
+interface RankedMatches {
+  saveIds: string[];
   /** The saves that are left out only because they are archived. */
   hiddenArchivedCount: number;
 }
@@ -22,52 +22,62 @@ const FROM_MATCHES = `
   FROM saveSearch CROSS JOIN save ON save.searchRowId = saveSearch.rowid
   WHERE saveSearch MATCH ?`;
 
-// Each term scores by its best match. Unlike with bm25, no other fields can outweigh a title.
-const RELEVANCE = `(
-  SELECT sum(CASE
-    WHEN instr(title, ' ' || term.value) THEN 2000
-    WHEN instr(title, term.value) AND length(term.value) >= ${TRIGRAM_LENGTH} THEN 1000
-    WHEN instr(saveSearch.takeaway || moments, ' ' || term.value) THEN 3
-    WHEN instr(saveSearch.note || checklist || results, ' ' || term.value) THEN 2
-    WHEN instr(topics || source, ' ' || term.value) THEN 1
-    ELSE 0 END)
-  FROM json_each(?) AS term)`;
+/**
+ * Scores the term in parameter `termIndex + 1` by its best match. Unlike with bm25, no other
+ * fields can outweigh a title.
+ */
+function buildTermScore(term: string, termIndex: number): string {
+  const parameter = `?${termIndex + 1}`;
+  const wordStart = `' ' || ${parameter}`;
+  return `CASE
+    WHEN instr(title, ${wordStart}) THEN 2000
+    WHEN ${isShortTerm(term) ? 'false' : `instr(title, ${parameter})`} THEN 1000
+    WHEN instr(saveSearch.takeaway || moments, ${wordStart}) THEN 3
+    WHEN instr(saveSearch.note || checklist || results, ${wordStart}) THEN 2
+    WHEN instr(topics || source, ${wordStart}) THEN 1
+    ELSE 0 END`;
+}
 
-export async function countMatches(
+/** Returns every match, most relevant first. Of two equal matches, the one added later is first. */
+export async function rankMatches(
   executor: SqlExecutor,
   { terms, filter }: SearchCriteria
-): Promise<MatchCounts> {
+): Promise<RankedMatches> {
   const hidesArchived = filter.archived === 'exclude';
+  const isHidden = hidesArchived ? 'archived' : 'false';
   const condition = buildFilterCondition(
     hidesArchived ? { ...filter, archived: 'include' } : filter
   );
-  const [row] = await executor.selectAll<{ totalCount: number; archivedCount: number }>(
-    `SELECT COUNT(*) AS totalCount, COUNT(*) FILTER (WHERE archived) AS archivedCount
+  const relevance = terms.map(buildTermScore).join(' + ');
+  const [row] = await executor.selectAll<{ saveIdsJson: string; hiddenArchivedCount: number }>(
+    `SELECT
+       json_group_array(id ORDER BY ${relevance} DESC, searchRowId DESC)
+         FILTER (WHERE NOT ${isHidden}) AS saveIdsJson,
+       COUNT(*) FILTER (WHERE ${isHidden}) AS hiddenArchivedCount
      ${FROM_MATCHES} AND ${condition.sql}`,
-    [buildMatchExpression(terms), ...condition.parameters]
+    [...terms, buildMatchExpression(terms), ...condition.parameters]
   );
-  const { totalCount = 0, archivedCount = 0 } = row ?? {};
-  const hiddenArchivedCount = hidesArchived ? archivedCount : 0;
-  return { matchCount: totalCount - hiddenArchivedCount, hiddenArchivedCount };
+  const { saveIdsJson = '[]', hiddenArchivedCount = 0 } = row ?? {};
+  return { saveIds: JSON.parse(saveIdsJson), hiddenArchivedCount };
 }
 
-/** Returns the `limit` most relevant matches. Of two equal matches, the one added later is first. */
-export function listRankedSaveIds(
+/** Counts the matches, but stops at `maxCount`. */
+export async function countMatches(
   executor: SqlExecutor,
   { terms, filter }: SearchCriteria,
-  limit: number
-): Promise<string[]> {
+  maxCount: number
+): Promise<number> {
   const condition = buildFilterCondition(filter);
-  return selectValues<string>(
+  const [matchCount = 0] = await selectValues<number>(
     executor,
-    `SELECT id AS value ${FROM_MATCHES} AND ${condition.sql}
-     ORDER BY ${RELEVANCE} DESC, searchRowId DESC LIMIT ?`,
-    [buildMatchExpression(terms), ...condition.parameters, JSON.stringify(terms), limit]
+    `SELECT COUNT(*) AS value FROM (SELECT 1 ${FROM_MATCHES} AND ${condition.sql} LIMIT ?)`,
+    [buildMatchExpression(terms), ...condition.parameters, maxCount]
   );
+  return matchCount;
 }
 
 /**
- * Returns the start of `listRankedSaveIds` that has the highest possible relevance. It stops after
+ * Returns the start of `rankMatches` that has the highest possible relevance. It stops after
  * `limit` index entries instead of scoring every match.
  */
 export function listTitleMatchSaveIds(

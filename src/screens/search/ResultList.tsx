@@ -8,6 +8,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { Section } from '@/components/ui/Section';
 import { TextButton } from '@/components/ui/TextButton';
+import { MAX_COUNTED_MATCHES } from '@/constants/limits';
 import { useStackNavigation } from '@/hooks/app/useStackNavigation';
 import { useOpenSource } from '@/hooks/opening/useOpenSource';
 import { useRecordSearch } from '@/hooks/search/useRecentSearches';
@@ -65,7 +66,10 @@ export const ResultList = ({ query, filterStore }: ResultListProps): ReactElemen
   }
 
   const { results, matchCount, hiddenArchivedCount } = searchQuery.data;
-  const header = <Section title={t('search.resultCount', { count: matchCount })} />;
+  const countText =
+    matchCount > MAX_COUNTED_MATCHES
+      ? t('search.manyResults', { minCount: MAX_COUNTED_MATCHES })
+      : t('search.resultCount', { count: matchCount });
   const archivedButton = (
     <TextButton
       label={t('search.showMoreArchived', { count: hiddenArchivedCount })}
@@ -82,7 +86,7 @@ export const ResultList = ({ query, filterStore }: ResultListProps): ReactElemen
       renderItem={({ item }) => (
         <MatchingSave result={item} onOpen={handleOpen} onPlayMoment={handlePlayMoment} />
       )}
-      ListHeaderComponent={hasResults ? header : null}
+      ListHeaderComponent={hasResults ? <Section title={countText} /> : null}
       ListFooterComponent={hasResults && hiddenArchivedCount > 0 ? archivedButton : null}
       ListEmptyComponent={
         <NoMatchesState filterStore={filterStore} hiddenArchivedCount={hiddenArchivedCount} />

@@ -5,11 +5,11 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton } from '@/components/ui/BackButton';
-import { TextField } from '@/components/ui/TextField';
+import { SearchField } from '@/components/ui/SearchField';
+import { MAX_QUERY_LENGTH } from '@/constants/limits';
 import { useRecordSearch } from '@/hooks/search/useRecentSearches';
 import { createFilterStore } from '@/store/filterStore';
 import { DEFAULT_SAVE_FILTER } from '@/types/saveFilter';
-import { MAX_QUERY_LENGTH } from '@/utils/search/parseSearchTerms';
 
 import { RecentSearches } from './RecentSearches';
 import { ResultList } from './ResultList';
@@ -44,17 +44,13 @@ export const SearchScreen = (): ReactElement => {
       <View className="flex-row items-center pl-1 pr-4 pt-1">
         <BackButton />
         <View className="flex-1">
-          <TextField
+          <SearchField
             ref={inputRef}
             autoFocus
-            icon="search-outline"
             label={t('vault.search')}
             placeholder={t('search.placeholder')}
             value={query}
             maxLength={MAX_QUERY_LENGTH}
-            autoCapitalize="none"
-            autoCorrect={false}
-            returnKeyType="search"
             onChangeText={setQuery}
             onClear={handleClear}
             onSubmitEditing={handleSubmit}

@@ -1,10 +1,10 @@
+import { MAX_COUNTED_MATCHES, SEARCH_PAGE_SIZE } from '@/constants/limits';
 import { getSaveSummaries } from '@/database/saveSummaryRepository';
 import { listSearchDocuments } from '@/database/searchDocumentRepository';
 import {
   countMatches,
-  listRankedSaveIds,
   listTitleMatchSaveIds,
-  type MatchCounts,
+  rankMatches,
   type SearchCriteria,
 } from '@/database/searchMatchRepository';
 import type { Services } from '@/services/Services';
@@ -15,13 +15,14 @@ import { buildTermPattern } from '@/utils/search/buildTermPattern';
 import { parseSearchTerms } from '@/utils/search/parseSearchTerms';
 import type { SearchResult } from '@/utils/search/searchTypes';
 
-/** At least two screens of results. Each keystroke loads and highlights this many. */
-export const SEARCH_PAGE_SIZE = 20;
+/** The counts cover every match, not only one page. */
+interface MatchCounts {
+  /** Above MAX_COUNTED_MATCHES this can be a lower bound. */
+  matchCount: number;
+  /** The saves that are left out only because they are archived. Reliable on the last page. */
+  hiddenArchivedCount: number;
+}
 
-/** With this many matches for each requested result, titles alone usually supply the results. */
-const BROAD_QUERY_RATIO = 8;
-
-/** The counts cover every match, not only the page's `results`. */
 export interface SearchPage extends MatchCounts {
   results: SearchResult[];
   /** Null on the last page. */
@@ -35,17 +36,21 @@ const EMPTY_PAGE: SearchPage = {
   nextOffset: null,
 };
 
-async function listBestSaveIds(
+/** Returns the best matches in order: at least `minCount` of them, or all that exist. */
+async function findBestMatches(
   transaction: SqlExecutor,
   criteria: SearchCriteria,
-  matchCount: number,
-  limit: number
-): Promise<string[]> {
-  if (matchCount >= limit * BROAD_QUERY_RATIO) {
-    const saveIds = await listTitleMatchSaveIds(transaction, criteria, limit);
-    if (saveIds.length === limit) return saveIds;
+  minCount: number
+): Promise<MatchCounts & { saveIds: string[] }> {
+  // The first letters of a query match thousands of saves, which would be slow to score or count.
+  const titleMatchIds = await listTitleMatchSaveIds(transaction, criteria, minCount);
+  if (titleMatchIds.length === minCount) {
+    const matchCount = await countMatches(transaction, criteria, MAX_COUNTED_MATCHES + 1);
+    return { saveIds: titleMatchIds, matchCount, hiddenArchivedCount: 0 };
   }
-  return listRankedSaveIds(transaction, criteria, limit);
+
+  const matches = await rankMatches(transaction, criteria);
+  return { ...matches, matchCount: matches.saveIds.length };
 }
 
 async function loadResults(
@@ -75,17 +80,17 @@ export async function searchSaves(
   const terms = parseSearchTerms(query);
   if (terms.length === 0) return EMPTY_PAGE;
 
-  const criteria = { terms, filter };
+  const endOffset = offset + SEARCH_PAGE_SIZE;
   return database.runInTransaction(async transaction => {
-    const counts = await countMatches(transaction, criteria);
-    if (counts.matchCount === 0) return { ...EMPTY_PAGE, ...counts };
-
-    const endOffset = Math.min(offset + SEARCH_PAGE_SIZE, counts.matchCount);
-    const saveIds = await listBestSaveIds(transaction, criteria, counts.matchCount, endOffset);
+    const { saveIds, ...counts } = await findBestMatches(
+      transaction,
+      { terms, filter },
+      endOffset + 1
+    );
     return {
       ...counts,
-      results: await loadResults(transaction, saveIds.slice(offset), terms),
-      nextOffset: endOffset < counts.matchCount ? endOffset : null,
+      results: await loadResults(transaction, saveIds.slice(offset, endOffset), terms),
+      nextOffset: saveIds.length > endOffset ? endOffset : null,
     };
   });
 }

@@ -1,7 +1,5 @@
+import { MAX_QUERY_LENGTH } from '@/constants/limits';
 import { extractSearchWords } from '@/utils/text/extractSearchWords';
-
-/** Bounds the size of the full-text expressions and highlight patterns of one query. */
-export const MAX_QUERY_LENGTH = 200;
 
 /** Returns the distinct folded words of `query`. A save matches when it contains all of them. */
 export function parseSearchTerms(query: string): string[] {

@@ -1,17 +1,14 @@
 /** Matches any character outside ASCII, for example `é`. */
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 
-/** Matches combining accents, the soft hyphen and the emoji variation selector. */
-const IGNORED_MARK_PATTERN = /[\u0300-\u036f]|\u00ad|\ufe0f/g;
-
 /** Matches the typographic forms of the apostrophe, as in `м’ясо` and `мʼясо`. */
 export const APOSTROPHE_PATTERN = /[‘’ʼ]/g;
 
-/** Matches the `м'` of `м'ясо`: in Ukrainian the apostrophe does not separate words. */
-const CYRILLIC_APOSTROPHE_PATTERN = /([\u0400-\u04ff])'/g;
-
-/** Letters that have no Unicode decomposition but that users type in a simpler form. */
-const LETTER_REPLACEMENTS: Record<string, string> = {
+/** What users type for a lowercase, decomposed character that is not just a letter plus accents. */
+const REPLACEMENTS: Record<string, string> = {
+  // й and ї are letters of their own in Ukrainian, not accented forms.
+  'и\u0306': 'й',
+  'і\u0308': 'ї',
   ß: 'ss',
   œ: 'oe',
   æ: 'ae',
@@ -21,10 +18,19 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ς: 'σ',
   '♯': '#',
   '♭': 'b',
+  '‘': "'",
+  '’': "'",
+  ʼ: "'",
 };
 
-/** Matches each key of LETTER_REPLACEMENTS, for example `ß`. */
-const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
+/** Matches a key of REPLACEMENTS, such as `ß`, an accent, a soft hyphen or an emoji selector. */
+const FOLDED_CHARACTER_PATTERN = new RegExp(
+  [...Object.keys(REPLACEMENTS), '[\u0300-\u036f]', '\u00ad', '\ufe0f'].join('|'),
+  'g'
+);
+
+/** Matches the `м'` of `м'ясо`: in Ukrainian the apostrophe does not separate words. */
+const CYRILLIC_APOSTROPHE_PATTERN = /([\u0400-\u04ff])'/g;
 
 /** Matches the shortest text that folds independently of its neighbours, such as `é` or `м’`. */
 const FOLDING_UNIT_PATTERN = /[\u0400-\u04ff]\p{M}*['‘’ʼ]|[^]\p{M}*/gu;
@@ -39,18 +45,11 @@ export interface TextRange {
 export function foldText(text: string): string {
   if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase();
 
-  return (
-    text
-      .normalize('NFKD')
-      .toLowerCase()
-      // й and ї are letters of their own in Ukrainian, not accented forms.
-      .replaceAll('и\u0306', 'й')
-      .replaceAll('і\u0308', 'ї')
-      .replace(IGNORED_MARK_PATTERN, '')
-      .replace(REPLACED_LETTER_PATTERN, letter => LETTER_REPLACEMENTS[letter] ?? letter)
-      .replace(APOSTROPHE_PATTERN, "'")
-      .replace(CYRILLIC_APOSTROPHE_PATTERN, '$1')
-  );
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(FOLDED_CHARACTER_PATTERN, character => REPLACEMENTS[character] ?? '')
+    .replace(CYRILLIC_APOSTROPHE_PATTERN, '$1');
 }
 
 /** Returns, for each UTF-16 code unit of `foldText(text)`, the range of `text` that produced it. */

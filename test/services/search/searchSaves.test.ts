@@ -213,3 +213,22 @@ describe('filters', () => {
     }
   );
 });
+
+describe('a query that matches hundreds of titles', () => {
+  beforeEach(() => {
+    const saves = Array.from({ length: 303 }, (_, index) =>
+      buildTestSave({ originalTitle: 'Miso soup', archived: index < 3 })
+    );
+    return captureSaves(device, saves);
+  });
+
+  test('is counted only up to the first match above 200', async () => {
+    expect(await searchVault('miso')).toMatchObject({ matchCount: 201 });
+  });
+
+  test('reports the hidden archived matches on its last page', async () => {
+    const lastPage = await searchVault('miso', {}, 290);
+
+    expect(lastPage).toMatchObject({ nextOffset: null, hiddenArchivedCount: 3 });
+  });
+});
