@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { DomUtils, parseDocument } from 'htmlparser2';
 
 export type XmlDocument = ReturnType<typeof parseDocument>;
-export type XmlElement = ReturnType<typeof DomUtils.getElementsByTagName>[number];
+type XmlElement = ReturnType<typeof DomUtils.getElementsByTagName>[number];
 
 export function readXmlFile(filePath: string): XmlDocument {
   return parseDocument(readFileSync(filePath, 'utf8'), { xmlMode: true });
