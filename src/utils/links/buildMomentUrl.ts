@@ -1,11 +1,11 @@
 import type { Save } from '@/types/save';
 
 import { filterQuery } from './filterQuery';
-import { parseHttpUrl } from './parseHttpUrl';
+import { parseTargetUrl } from './parseTargetUrl';
 import { matchProvider } from './providers/matchProvider';
 
 function buildTimedUrl(url: string | null, seconds: number): string | null {
-  const parsedUrl = url === null ? null : parseHttpUrl(url);
+  const parsedUrl = url === null ? null : parseTargetUrl(url);
   const match = parsedUrl && matchProvider(parsedUrl);
   if (!match) return null;
 

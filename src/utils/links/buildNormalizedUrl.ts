@@ -8,11 +8,15 @@ import type { ProviderMatch } from './providers/matchProvider';
 const ESCAPE_PATTERN = /%[\da-f]{2}/gi;
 
 /** Matches a character such as `a`, `~` or `(`, which means the same escaped and unescaped. */
-const UNRESERVED_CHARACTER_PATTERN = /[\w.~!'()*-]/;
+const UNRESERVED_CHARACTER_PATTERN = /[\w.~!'()*@-]/;
 
 /** Matches `#step-2`; rejects the client-side routes `#/lesson/1`, `#gid=4` and `#12`. */
 const ANCHOR_PATTERN = /^#[a-z%_][\w%.:()-]*$/i;
 
+/** Matches `#c291bmQo` and `#a3f9c1`: an id or encoded state, from which a script builds the page. */
+const ENCODED_VALUE_PATTERN = /[a-z][A-Z]|\d[a-z]+\d/;
+/** Matches `/` and `/course/index.html`, where a single-page app can route by `#scales`. */
+const APP_PATH_PATTERN = /^\/$|\/index\.html?$/;
 const TEXT_FRAGMENT_DELIMITER = ':~:';
 
 function normalizeEscapes(text: string): string {
@@ -31,20 +35,20 @@ function compareParameterNames(firstSegment: string, secondSegment: string): num
 }
 
 /** Returns the fragment of `url` when it can select a page, and not only a position in one. */
-function getRouteFragment(url: URL, isKept: (name: string) => boolean): string {
+function getRouteFragment(url: URL, isPageParameter: (name: string) => boolean): string {
   const [fragment = ''] = url.hash.split(TEXT_FRAGMENT_DELIMITER);
   const parameterName = getParameterName(fragment.slice(1));
-  if (!parameterName || !isKept(parameterName)) return '';
+  if (!parameterName || !isPageParameter(parameterName)) return '';
 
-  // A single-page app at the root path can route by a bare name, as in `/#scales`.
-  return url.pathname !== '/' && ANCHOR_PATTERN.test(fragment) ? '' : fragment;
+  const isAnchor = ANCHOR_PATTERN.test(fragment) && !ENCODED_VALUE_PATTERN.test(fragment);
+  return isAnchor && !APP_PATH_PATTERN.test(url.pathname) ? '' : fragment;
 }
 
 /** Returns the duplicate key of `url`, which is itself an https URL. */
 export function buildNormalizedUrl(url: URL, match: ProviderMatch | null): string {
   if (match?.canonicalUrl) return match.canonicalUrl;
 
-  const isKept = (name: string): boolean =>
+  const isPageParameter = (name: string): boolean =>
     !isTrackingParameter(name) &&
     !match?.provider.trackingParameters?.includes(name) &&
     !match?.provider.timeParameters?.includes(name);
@@ -52,10 +56,10 @@ export function buildNormalizedUrl(url: URL, match: ProviderMatch | null): strin
   const host = match?.canonicalHost ?? getBareHost(url);
   const port = url.port && `:${url.port}`;
   const path = url.pathname.endsWith('/') ? url.pathname.slice(0, -1) : url.pathname;
-  const query = filterQuery(url, isKept)
-    .map(normalizeEscapes)
+  const query = filterQuery(url, isPageParameter)
+    .map(segment => normalizeEscapes(segment).replaceAll('%20', '+'))
     .sort(compareParameterNames)
     .join('&');
   const search = query && `?${query}`;
-  return `https://${host}${port}${normalizeEscapes(path)}${search}${getRouteFragment(url, isKept)}`;
+  return `https://${host}${port}${normalizeEscapes(path)}${search}${getRouteFragment(url, isPageParameter)}`;
 }

@@ -1,9 +1,9 @@
 import { find } from 'linkifyjs';
 
-/** Matches what linkifyjs would keep in a URL but prose puts around one: `。`, `»`, `…`, `😀`. */
-const DELIMITER_PATTERN =
-  /[<>"`«»“”„…\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc、。「」『』【】《》！（），：；？\u2600-\u27bf]|[\ud83c-\ud83e][\udc00-\udfff]|\*\*|[,;|](?=https?:\/\/)/g;
+import { maskDelimiters } from './maskDelimiters';
 
+/** Matches the boundary in `https://a.example/1https://b.example`; rejects `?to=https://…`. */
+const LINK_BOUNDARY_PATTERN = /(?=https?:\/\/)(?<=[a-z\d]|==)(?<!%\w\w)/i;
 /** Matches `spotify:episode:4rOoJ6Egrf8K2IrywzwOMk`, except as a part of another URL. */
 const SPOTIFY_URI_PATTERN =
   /(?<![\w/=#?&])spotify:(episode|show|track|album|artist|playlist):([\da-zA-Z]+)/g;
@@ -14,8 +14,8 @@ const HTTP_SCHEME_PATTERN = /^https?:\/\//i;
 /** Matches `main.py` and `README.md`: file names whose extension is also a top-level domain. */
 const FILE_NAME_PATTERN = /^[\w-]+\.(?:md|py|rs|sh|so|cc|pl|ps|zip|mov|java)$/i;
 
-/** Matches `ASP.NET` and `Amazon.com`; rejects `example.com` and `Example.com/bread`. */
-const PRODUCT_NAME_PATTERN = /^(?![Ww]{3}\.)[A-Z][\w.-]+$/;
+/** Matches `ASP.NET` and `user.name`; rejects `www.example.com` and `example.com/bread`. */
+const BARE_DOMAIN_PATTERN = /^(?!www\.)[^/:?]+$/i;
 
 /** A URL, and the range of the text from which it was derived. */
 export interface UrlSpan {
@@ -25,15 +25,18 @@ export interface UrlSpan {
 }
 
 function findWebSpans(text: string): UrlSpan[] {
-  // The replacement preserves the length, so that the offsets also apply to `text`.
-  const delimitedText = text.replace(DELIMITER_PATTERN, delimiter => ' '.repeat(delimiter.length));
-  return find(delimitedText, 'url', { defaultProtocol: 'https' })
-    .filter(({ href, value }) => HTTP_SCHEME_PATTERN.test(href) && !FILE_NAME_PATTERN.test(value))
-    .map(({ href, start, end }) => ({
-      url: href.replace(HTTP_SCHEME_PATTERN, scheme => scheme.toLowerCase()),
-      start,
-      end,
-    }));
+  const spans: UrlSpan[] = [];
+  let offset = 0;
+  for (const part of maskDelimiters(text).split(LINK_BOUNDARY_PATTERN)) {
+    for (const { href, value, start, end } of find(part, 'url', { defaultProtocol: 'https' })) {
+      if (!HTTP_SCHEME_PATTERN.test(href) || FILE_NAME_PATTERN.test(value)) continue;
+
+      const url = href.replace(HTTP_SCHEME_PATTERN, scheme => scheme.toLowerCase());
+      spans.push({ url, start: offset + start, end: offset + end });
+    }
+    offset += part.length;
+  }
+  return spans;
 }
 
 function findSpotifySpans(text: string): UrlSpan[] {
@@ -53,9 +56,12 @@ export function findUrlSpans(text: string): UrlSpan[] {
     (first, second) => first.start - second.start
   );
 
-  // Beside another link, a capitalised domain is part of the title: "Intro to Socket.IO https://…".
-  const explicitSpans = spans.filter(
-    ({ start, end }) => !PRODUCT_NAME_PATTERN.test(text.slice(start, end))
-  );
-  return explicitSpans.length > 0 ? explicitSpans : spans;
+  const getText = ({ start, end }: UrlSpan): string => text.slice(start, end);
+  const isBareDomain = (span: UrlSpan): boolean => BARE_DOMAIN_PATTERN.test(getText(span));
+  if (spans.every(isBareDomain)) return spans;
+
+  // Beside a full link, a bare domain is part of the title ("Intro to socket.io https://…"),
+  // unless it is in lower case on a line of its own.
+  const lines = new Set(text.split('\n').map(line => line.trim()));
+  return spans.filter(span => !isBareDomain(span) || lines.has(getText(span).toLowerCase()));
 }

@@ -1,4 +1,4 @@
-const TRACKING_PREFIXES = ['utm_', 'mtm_', 'hsa_'];
+const TRACKING_PREFIXES = ['utm_', 'mtm_', 'hsa_', '__cft__'];
 
 // Only names with no other use belong here: `ref` and `source` identify the page on some sites.
 const TRACKING_NAMES = new Set([
@@ -6,6 +6,8 @@ const TRACKING_NAMES = new Set([
   '_gl',
   '_hsenc',
   '_hsmi',
+  'at_campaign',
+  'at_medium',
   'ck_subscriber_id',
   'dclid',
   'epik',
@@ -27,10 +29,13 @@ const TRACKING_NAMES = new Set([
   'rdt_cid',
   'ref_src',
   'ref_url',
+  'referringsource',
   'si',
+  'smid',
   'srsltid',
   'ttclid',
   'twclid',
+  'usp',
   'vero_id',
   'wbraid',
   'yclid',

@@ -3,7 +3,7 @@ import type { ContentType, SourceKind } from '@/types/save';
 import { parseTimestamp } from '@/utils/time/parseTimestamp';
 
 import { buildNormalizedUrl } from './buildNormalizedUrl';
-import { parseHttpUrl } from './parseHttpUrl';
+import { parseTargetUrl } from './parseTargetUrl';
 import { matchProvider, type ProviderMatch } from './providers/matchProvider';
 
 /** Matches the fraction of `95.5` and the range end of `95,120`. */
@@ -30,7 +30,7 @@ function getStartSeconds(url: URL, { provider, captures }: ProviderMatch): numbe
 
 /** Classifies `url` and derives its duplicate key. Throws unless `isHttpUrl(url)`. */
 export function parseLink(url: string): ParsedLink {
-  const parsedUrl = parseHttpUrl(url);
+  const parsedUrl = parseTargetUrl(url);
   if (!parsedUrl) {
     throw new TypeError(`url must be an http(s) URL within MAX_URL_LENGTH (${MAX_URL_LENGTH})`);
   }

@@ -7,7 +7,7 @@ const SIGNATURE_LINE_PATTERN =
 
 /** Matches the `Check out this video:` and `via @YouTube` around a title. */
 const BOILERPLATE_PATTERN =
-  /^(?:check (?:this|it) out|(?:check out|look at|watch) this(?: \w+)?)(?:[:!.] ?|$)| via @\w+$/gi;
+  /^(?:check (?:this|it) out|take a look(?=[:!.])|(?:check out|look at|watch) this(?: \w+)?)(?:[:!.] ?|$)| via @\w+$/gi;
 
 /** Matches the separators at either end of `– Best dal: (`. */
 const EDGE_SEPARATOR_PATTERN = /^(?:[\s\-–—|:;,·•>)\]*]|\.(?!\w))+|[\s\-–—|:;,·•<([*]+$/g;
@@ -15,6 +15,8 @@ const EDGE_SEPARATOR_PATTERN = /^(?:[\s\-–—|:;,·•>)\]*]|\.(?!\w))+|[\s\-�
 /** Matches `"Best dal"` and `[Best dal]`, and captures the enclosed text. */
 const ENCLOSED_TEXT_PATTERN = /^["“„«[]([^"“”«»[\]]*)["”“»\]]$/;
 
+/** Matches `Watch "Best dal" on YouTube`, and captures the title. */
+const SHARE_TEMPLATE_PATTERN = /^(?:Watch|Listen to|Read) ["“](.+)["”] on \w+$/;
 /** Matches a letter or digit of any script, such as `ї`. */
 const ALPHANUMERIC_PATTERN = /[\p{L}\p{N}]/u;
 
@@ -22,6 +24,7 @@ function cleanLine(line: string): string {
   const title = cleanTitle(line)
     .replace(BOILERPLATE_PATTERN, '')
     .replace(EDGE_SEPARATOR_PATTERN, '')
+    .replace(SHARE_TEMPLATE_PATTERN, '$1')
     .replace(ENCLOSED_TEXT_PATTERN, '$1');
   return ALPHANUMERIC_PATTERN.test(title) && !SIGNATURE_LINE_PATTERN.test(title) ? title : '';
 }

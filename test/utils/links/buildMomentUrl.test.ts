@@ -15,6 +15,7 @@ test.each([
   ['https://open.spotify.com/show/abc', null],
   ['https://www.instagram.com/reel/abc', null],
   ['https://example.com/a', null],
+  ['https://google.com/url?q=https://youtu.be/abc', 'https://youtu.be/abc?t=120s'],
 ])('opens %s at 2:00 with %p', (url, expectedUrl) => {
   expect(buildMomentUrl({ url, resolvedNormalizedUrl: null }, 120)).toBe(expectedUrl);
 });

@@ -23,6 +23,13 @@ test.each([
   ],
   ['https://stackoverflow.com/q/1/99', 'https://stackoverflow.com/questions/1/undo-a-commit'],
   ['https://open.substack.com/pub/mia/p/rye?r=1', 'https://mia.substack.com/p/rye'],
+  ['https://example.com/@mia?q=rye+loaf', 'https://example.com/%40mia?q=rye%20loaf'],
+  ['https://l.instagram.com/?u=https%3A%2F%2Fexample.com%2Fa&e=1', 'https://example.com/a'],
+  ['https://www.google.com/url?q=&url=https://example.com/a', 'https://example.com/a'],
+  ['https://music.youtube.com/playlist?list=L', 'https://youtube.com/playlist?list=L&playnext=1'],
+  ['https://facebook.com/mia/videos/rye/1', 'https://facebook.com/reel/1'],
+  ['https://vimeo.com/channels/picks/1', 'https://vimeo.com/1'],
+  ['https://diy.stackexchange.com/q/1/99', 'https://diy.stackexchange.com/questions/1/shelf'],
 ])('%s duplicates %s', (firstUrl, secondUrl) => {
   expect(getKey(firstUrl)).toBe(getKey(secondUrl));
 });
@@ -50,6 +57,11 @@ test.each([
     'https://stackoverflow.com/questions/tagged/css',
   ],
   ['https://en.wikipedia.org/wiki/Gift', 'https://de.wikipedia.org/wiki/Gift'],
+  ['https://example.com/editor#c291bmQoImJk', 'https://example.com/editor#c291bmQoImho'],
+  ['https://example.com/course/index.html#scales', 'https://example.com/course/index.html#chords'],
+  ['https://google.com/search?q=https://example.com/a', 'https://example.com/a'],
+  ['https://stackoverflow.com/questions/linked/1', 'https://stackoverflow.com/questions/linked/2'],
+  ['https://diy.stackexchange.com/q/1', 'https://cooking.stackexchange.com/q/1'],
 ])('%s differs from %s', (firstUrl, secondUrl) => {
   expect(getKey(firstUrl)).not.toBe(getKey(secondUrl));
 });

@@ -14,6 +14,14 @@ test.each([
   ['no scheme', 'example.com/dal'],
   ['an upper-case scheme', 'HTTPS://example.com/dal'],
   ['a product name', 'Socket.IO basics https://example.com/dal'],
+  ['a lower-case dotted name', 'Set user.name first https://example.com/dal'],
+  ['a missing space after a full stop', 'Mix well.It works https://example.com/dal'],
+  ['a product name on its own line', 'Socket.IO\nhttps://example.com/dal'],
+  ['italics', '_https://example.com/dal_'],
+  ['spoiler marks', '||https://example.com/dal||'],
+  ['single curly quotes', '‘https://example.com/dal’'],
+  ['an em dash', 'https://example.com/dal—so good'],
+  ['a star', 'https://example.com/dal⭐'],
   ['a file name', 'see main.py https://example.com/dal'],
 ])('extracts a link with %s', (_form, text) => {
   expect(extractUrls(text)).toEqual(['https://example.com/dal']);
@@ -22,17 +30,28 @@ test.each([
 test.each([
   'https://en.wikipedia.org/wiki/Plane_(tool)',
   'https://uk.wikipedia.org/wiki/Борщ',
+  'https://uk.wikipedia.org/wiki/М’ясо',
   'https://youtu.be/abcdefghij_',
+  'https://example.com/go?to=https://example.org/a',
+  'https://example.com/go?q=to%3Dhttps://example.org/a',
   'https://web.archive.org/web/2020/https://example.com/a',
   'https://open.spotify.com/track/abc?context=spotify:album:def',
 ])('keeps %s whole', url => {
   expect(extractUrls(`Read ${url} later`)).toEqual([url]);
 });
 
-test('separates links joined by a comma', () => {
-  expect(extractUrls('https://example.com/a,https://example.com/b')).toEqual([
+test.each([
+  ['a comma', 'https://example.com/a,https://example.com/b'],
+  ['nothing', 'https://example.com/ahttps://example.com/b'],
+  ['Markdown', '[https://example.com/a](https://example.com/b)'],
+])('separates links joined by %s', (_separator, text) => {
+  expect(extractUrls(text)).toEqual(['https://example.com/a', 'https://example.com/b']);
+});
+
+test('extracts a bare domain that is on a line of its own', () => {
+  expect(extractUrls('example.org\nhttps://example.com/a')).toEqual([
+    'https://example.org',
     'https://example.com/a',
-    'https://example.com/b',
   ]);
 });
 

@@ -5,13 +5,13 @@ export interface Route {
   /**
    * `/shorts/:id` applies to the provider's `hosts`, and `youtu.be/:id` to that host only. `:name`
    * captures the rest of a path segment, and a final `*` matches any remaining segments. The
-   * captures `:handle` and `:subreddit` name the creator.
+   * captures `:handle` and `:subreddit` name the creator; `:number` matches digits only.
    */
   patterns: readonly string[];
   contentType: ContentType;
   /**
-   * The duplicate key of every form of one item. `:name` is a capture, else a query parameter;
-   * the route does not match a URL that has neither.
+   * The duplicate key of every form of one item. `:host` is the URL's host. Another `:name` is a
+   * capture, else a query parameter; the route does not match a URL that has neither.
    */
   canonicalUrl?: string;
   /** Returns the query segment that starts playback at `seconds`. */

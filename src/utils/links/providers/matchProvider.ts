@@ -8,6 +8,8 @@ const MOBILE_LABEL_PATTERN = /(?<=^|\.)(?:m|mobile)\.(?=[^.]+\.)/;
 
 /** Matches the `:id` of `https://vimeo.com/:id`. */
 const PLACEHOLDER_PATTERN = /:[a-z]+/g;
+/** Matches `123`; rejects `create`. */
+const NUMBER_PATTERN = /^\d+$/;
 
 type Captures = Partial<Record<string, string>>;
 
@@ -29,6 +31,7 @@ function matchSegments(patternSegments: string[], segments: string[]): Captures 
     const [prefix = '', name] = patternSegment.split(':');
     const isMatch = name ? segment.startsWith(prefix) && segment !== prefix : segment === prefix;
     if (!isMatch) return null;
+    if (name === 'number' && !NUMBER_PATTERN.test(segment)) return null;
     if (name) captures[name] = segment.slice(prefix.length);
   }
   return patternSegments.length === segments.length ? captures : null;
@@ -63,7 +66,7 @@ export function matchProvider(url: URL): ProviderMatch | null {
       if (!captures) continue;
 
       const canonicalUrl = route.canonicalUrl
-        ? fillTemplate(route.canonicalUrl, captures, url)
+        ? fillTemplate(route.canonicalUrl, { host, ...captures }, url)
         : null;
       if (route.canonicalUrl && !canonicalUrl) continue;
       return { provider, canonicalHost, route, captures, canonicalUrl };

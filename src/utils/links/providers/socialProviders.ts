@@ -13,7 +13,7 @@ export const SOCIAL_PROVIDERS: readonly Provider[] = [
         patterns: ['/share/p/:id', '/share/:id', '/stories/highlights/:id', '/stories/:handle/*'],
         contentType: 'post',
       },
-      { patterns: ['/reels/audio/*', '/reels', '/explore/*'], contentType: 'web' },
+      { patterns: ['/reels/audio/*', '/reel/audio/*', '/reels', '/explore/*'], contentType: 'web' },
       {
         patterns: ['/reel/:id/*', '/reels/:id', '/tv/:id', '/:handle/reel/:id'],
         contentType: 'video',
@@ -66,6 +66,7 @@ export const SOCIAL_PROVIDERS: readonly Provider[] = [
     name: 'Facebook',
     hosts: ['facebook.com', 'web.facebook.com', 'mbasic.facebook.com', 'fb.com'],
     appScheme: 'fb',
+    timeParameters: ['t'],
     trackingParameters: ['ref', 'rdid', 'share_url', 'sfnsn', '_rdr', '__tn__'],
     routes: [
       {
@@ -74,14 +75,22 @@ export const SOCIAL_PROVIDERS: readonly Provider[] = [
         canonicalUrl: 'https://www.facebook.com/watch?v=:v',
       },
       {
+        patterns: ['/:handle/videos/:number', '/:handle/videos/:slug/:number'],
+        contentType: 'video',
+        canonicalUrl: 'https://www.facebook.com/watch?v=:number',
+      },
+      {
+        patterns: ['/groups/:group/posts/:id', '/groups/:group/permalink/:id'],
+        contentType: 'post',
+        canonicalUrl: 'https://www.facebook.com/groups/:group/posts/:id',
+      },
+      {
         patterns: ['/share/v/:id', '/share/r/:id', '/:handle/videos/*', 'fb.watch/:id'],
         contentType: 'video',
       },
       {
         patterns: [
           '/share/*',
-          '/groups/:group/posts/:id',
-          '/groups/:group/permalink/:id',
           '/:handle/posts/*',
           '/permalink.php',
           '/story.php',
@@ -98,6 +107,8 @@ export const SOCIAL_PROVIDERS: readonly Provider[] = [
       'pinterest.com',
       '*.pinterest.com',
       'pinterest.co.uk',
+      'pinterest.com.au',
+      'pinterest.com.mx',
       'pinterest.ca',
       'pinterest.de',
       'pinterest.es',
@@ -106,11 +117,11 @@ export const SOCIAL_PROVIDERS: readonly Provider[] = [
     appScheme: 'pinterest',
     routes: [
       {
-        patterns: ['/pin/:id', '/pin/:id/sent'],
+        patterns: ['/pin/:number', '/pin/:number/sent'],
         contentType: 'post',
-        canonicalUrl: 'https://www.pinterest.com/pin/:id',
+        canonicalUrl: 'https://www.pinterest.com/pin/:number',
       },
-      { patterns: ['pin.it/:id'], contentType: 'post' },
+      { patterns: ['/pin/:id/*', 'pin.it/:id'], contentType: 'post' },
     ],
   },
   {

@@ -1,9 +1,29 @@
-import type { Provider } from './Provider';
+import type { Provider, Route } from './Provider';
+
+const STACK_EXCHANGE_ROUTES: readonly Route[] = [
+  {
+    patterns: ['/a/:number/*', '/questions/:question/:slug/:number'],
+    contentType: 'post',
+    canonicalUrl: 'https://:host/a/:number',
+  },
+  {
+    patterns: ['/q/:number/*', '/questions/:number/*'],
+    contentType: 'post',
+    canonicalUrl: 'https://:host/q/:number',
+  },
+];
 
 export const TEXT_PROVIDERS: readonly Provider[] = [
   {
     name: 'Reddit',
-    hosts: ['reddit.com', 'old.reddit.com', 'new.reddit.com', 'np.reddit.com', '*.reddit.com'],
+    hosts: [
+      'reddit.com',
+      'old.reddit.com',
+      'new.reddit.com',
+      'np.reddit.com',
+      'sh.reddit.com',
+      '*.reddit.com',
+    ],
     sourceKind: 'reddit',
     appScheme: 'reddit',
     trackingParameters: ['share_id', 'rdt', 'ref', 'ref_source'],
@@ -13,6 +33,7 @@ export const TEXT_PROVIDERS: readonly Provider[] = [
           '/r/:subreddit/comments/:id/comment/:comment',
           '/r/:subreddit/comments/:id/:slug/:comment',
           '/user/:user/comments/:id/:slug/:comment',
+          '/u/:user/comments/:id/:slug/:comment',
           '/comments/:id/:slug/:comment',
         ],
         contentType: 'post',
@@ -22,6 +43,7 @@ export const TEXT_PROVIDERS: readonly Provider[] = [
         patterns: [
           '/r/:subreddit/comments/:id/*',
           '/user/:user/comments/:id/*',
+          '/u/:user/comments/:id/*',
           '/comments/:id/*',
           '/gallery/:id',
           'redd.it/:id',
@@ -29,9 +51,12 @@ export const TEXT_PROVIDERS: readonly Provider[] = [
         contentType: 'post',
         canonicalUrl: 'https://www.reddit.com/comments/:id',
       },
-      { patterns: ['/r/:subreddit/s/:id', '/u/:user/s/:id'], contentType: 'post' },
+      {
+        patterns: ['/r/:subreddit/s/:id', '/u/:user/s/:id', '/user/:user/s/:id'],
+        contentType: 'post',
+      },
       { patterns: ['v.redd.it/:id'], contentType: 'video' },
-      { patterns: ['/r/:subreddit/*'], contentType: 'web' },
+      { patterns: ['/r/:subreddit/*', 'i.redd.it/*'], contentType: 'web' },
     ],
   },
   {
@@ -41,29 +66,13 @@ export const TEXT_PROVIDERS: readonly Provider[] = [
   },
   {
     name: 'Stack Overflow',
-    hosts: ['stackoverflow.com'],
-    routes: [
-      { patterns: ['/questions/tagged/*', '/questions/ask/*'], contentType: 'web' },
-      {
-        patterns: ['/a/:id/*', '/questions/:question/:slug/:id'],
-        contentType: 'post',
-        canonicalUrl: 'https://stackoverflow.com/a/:id',
-      },
-      {
-        patterns: ['/q/:id/*', '/questions/:id/*'],
-        contentType: 'post',
-        canonicalUrl: 'https://stackoverflow.com/q/:id',
-      },
-    ],
+    hosts: ['stackoverflow.com', '*.stackoverflow.com'],
+    routes: STACK_EXCHANGE_ROUTES,
   },
-  {
-    name: 'Stack Exchange',
-    hosts: ['*.stackexchange.com', '*.stackoverflow.com'],
-    routes: [
-      { patterns: ['/questions/tagged/*'], contentType: 'web' },
-      { patterns: ['/questions/:id/*', '/q/:id/*', '/a/:id/*'], contentType: 'post' },
-    ],
-  },
+  { name: 'Stack Exchange', hosts: ['*.stackexchange.com'], routes: STACK_EXCHANGE_ROUTES },
+  { name: 'Super User', hosts: ['superuser.com'], routes: STACK_EXCHANGE_ROUTES },
+  { name: 'Server Fault', hosts: ['serverfault.com'], routes: STACK_EXCHANGE_ROUTES },
+  { name: 'Ask Ubuntu', hosts: ['askubuntu.com'], routes: STACK_EXCHANGE_ROUTES },
   {
     name: 'Medium',
     hosts: ['medium.com', '*.medium.com'],
@@ -76,7 +85,15 @@ export const TEXT_PROVIDERS: readonly Provider[] = [
   {
     name: 'Substack',
     hosts: ['substack.com', '*.substack.com'],
-    trackingParameters: ['r', 's', 'triedRedirect', 'showWelcomeOnShare', 'isFreemail'],
+    trackingParameters: [
+      'r',
+      's',
+      'triedRedirect',
+      'showWelcomeOnShare',
+      'isFreemail',
+      'publication_id',
+      'post_id',
+    ],
     routes: [
       {
         patterns: ['/pub/:handle/p/:slug'],

@@ -10,9 +10,11 @@ export const VIDEO_PROVIDERS: readonly Provider[] = [
     trackingParameters: ['feature', 'pp', 'app', 'ab_channel', 'sub_confirmation'],
     routes: [
       {
-        patterns: ['/embed/videoseries', '/embed/live_stream', '/playlist', '/clip/:id'],
+        patterns: ['/playlist', '/embed/videoseries', 'music.youtube.com/playlist'],
         contentType: 'video',
+        canonicalUrl: 'https://www.youtube.com/playlist?list=:list',
       },
+      { patterns: ['/embed/videoseries', '/embed/live_stream', '/clip/:id'], contentType: 'video' },
       {
         patterns: ['/watch', '/live/:v', 'youtu.be/:v', 'music.youtube.com/watch'],
         contentType: 'video',
@@ -41,9 +43,9 @@ export const VIDEO_PROVIDERS: readonly Provider[] = [
         canonicalUrl: 'https://www.tiktok.com/@/video/:id',
       },
       {
-        patterns: ['/@:handle/photo/:id'],
+        patterns: ['/@:handle/photo/:id', '/@/photo/:id'],
         contentType: 'post',
-        canonicalUrl: 'https://www.tiktok.com/@:handle/photo/:id',
+        canonicalUrl: 'https://www.tiktok.com/@/photo/:id',
       },
       {
         patterns: ['/t/:id', '/v/:id', 'vm.tiktok.com/:id', 'vt.tiktok.com/:id'],
@@ -61,14 +63,16 @@ export const VIDEO_PROVIDERS: readonly Provider[] = [
     routes: [
       {
         patterns: [
-          'player.vimeo.com/video/:id',
-          '/groups/:group/videos/:id',
-          '/showcase/:showcase/video/:id',
+          '/:number/*',
+          '/channels/:channel/:number',
+          '/groups/:group/videos/:number',
+          '/showcase/:showcase/video/:number',
+          'player.vimeo.com/video/:number',
         ],
         contentType: 'video',
-        canonicalUrl: 'https://vimeo.com/:id',
+        canonicalUrl: 'https://vimeo.com/:number',
       },
-      { patterns: ['/search/*', '/blog/*', '/categories/*'], contentType: 'web' },
+      { patterns: ['/search/*', '/blog/*', '/categories/*', '/:handle'], contentType: 'web' },
       { patterns: ['/:id/*'], contentType: 'video' },
     ],
   },
