@@ -36,12 +36,12 @@ export interface ZipArchiver {
   zipDirectory(directoryUri: string, archiveUri: string): Promise<void>;
   /** Lists files, not directories, without extracting. Rejects when the archive is unreadable. */
   listEntries(archiveUri: string): Promise<ZipEntry[]>;
-  /** Extracts only `entryPaths`. A rejection can leave partial output in `directoryUri`. */
+  /** Extracts only `entryPaths`. Rejects on a CRC mismatch, and can then leave partial output. */
   extractEntries(archiveUri: string, directoryUri: string, entryPaths: string[]): Promise<void>;
 }
 
 export interface PickedFile {
-  /** Can be a `content://` URI, which supports `FileSystem.copyFile` and `getFileSize` only. */
+  /** Can be a `content://` URI, for which only `copyFile` and `getFileSize` always work. */
   uri: string;
   name: string;
   mime: string | null;

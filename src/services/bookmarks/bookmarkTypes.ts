@@ -34,6 +34,7 @@ export interface Bookmark extends Pick<
   topicNames: string[];
   /** Null when the entry has no readable date. */
   createdAt: number | null;
+  hasUnreadableDate: boolean;
 }
 
 export interface SkippedRow {

@@ -13,6 +13,8 @@ const TRUE_PATTERN = /^(?:true|t|yes|y|1|x|✓|так|істина|s[ií]|verdad
 
 /** Matches a line break or another control character, such as U+001B, but not a tab. */
 const CONTROL_CHARACTER_PATTERN = /(?!\t)\p{Cc}/u;
+/** Matches `0`, `-` and `0000-00-00`, with which files say that an entry has no date. */
+const EMPTY_DATE_PATTERN = /^[0\s:./-]*$/;
 
 function isTrue(values: readonly string[] = []): boolean {
   return values.some(value => TRUE_PATTERN.test(value));
@@ -46,7 +48,7 @@ function removeDuplicateNames(topicNames: readonly string[]): string[] {
   return [...namesByKey.values()];
 }
 
-/** A title or Topic name that exceeds its limit is truncated, and appended to the note in full. */
+/** The note keeps what its own field cannot: an overlong title or Topic name, an unreadable date. */
 export function buildBookmark(row: BookmarkRow, url: string, createdAt: number | null): Bookmark {
   const { values } = row;
   const { note = [], state = [], groupPath = [] } = values;
@@ -55,20 +57,24 @@ export function buildBookmark(row: BookmarkRow, url: string, createdAt: number |
   const rowTitle = joinLines(values.title?.[0] ?? '');
   const title = [url, values.url?.[0], originalTitle].includes(rowTitle) ? '' : rowTitle;
   const topicNames = listTopicNames(row);
-  const overlongTexts = [
+  const [dateText = ''] = values.createdAt ?? [];
+  const hasUnreadableDate = createdAt === null && !EMPTY_DATE_PATTERN.test(dateText);
+  const unstorableTexts = [
     ...(title.length > MAX_TITLE_LENGTH ? [title] : []),
     ...topicNames.filter(name => name.length > MAX_TOPIC_NAME_LENGTH),
+    ...(hasUnreadableDate ? [dateText] : []),
   ];
   const purposeName = values.purpose?.[0]?.toLowerCase();
 
   return {
     url,
     createdAt,
+    hasUnreadableDate,
     personalTitle: truncateText(title, MAX_TITLE_LENGTH) || null,
     originalTitle,
     creator: values.creator?.[0] ?? null,
     imageUrl: values.imageUrl?.find(isHttpUrl) ?? null,
-    note: [...new Set([...note, ...overlongTexts])].join('\n\n'),
+    note: [...new Set([...note, ...unstorableTexts])].join('\n\n'),
     takeaway: values.takeaway?.[0] ?? '',
     purpose: PURPOSES.find(purpose => purpose.toLowerCase() === purposeName) ?? null,
     topicNames: removeDuplicateNames(

@@ -4,9 +4,12 @@ import { isHttpUrl } from '@/utils/links/isHttpUrl';
 
 /** Matches where a second line or link starts, as in `https://a.example https://b.example`. */
 const SECOND_VALUE_PATTERN = /\n|\shttps?:\/\//;
+/** Matches `<https://example.com>` and `"https://example.com"`, and captures the link. */
+const ENCLOSED_LINK_PATTERN = /^[<"](https?:\/\/[^\s"<>]+)[>"]$/;
 
-/** Returns the http(s) link that is the whole of `value`, with a missing scheme added, or null. */
-export function parseUrlValue(value: string): string | null {
+/** Returns the http(s) link that is the whole of `text`, with a missing scheme added, or null. */
+export function parseUrlValue(text: string): string | null {
+  const value = text.replace(ENCLOSED_LINK_PATTERN, '$1');
   if (value.length > MAX_URL_LENGTH || SECOND_VALUE_PATTERN.test(value)) return null;
   if (isHttpUrl(value)) return value;
 

@@ -20,6 +20,8 @@ const ROWS_PER_BATCH = 200;
 interface BookmarkImport {
   saves: ImportedSave[];
   skippedRows: SkippedRow[];
+  /** These saves have the time of the import, and the text of their date in the note. */
+  unreadableDateCount: number;
   /** In the app's own export, a repeated link is a save that its user chose to keep separate. */
   isAppExport: boolean;
 }
@@ -63,18 +65,17 @@ async function readRows(
 /** With a `momentLabel`, a time in the link becomes a moment. */
 function buildImportedSave(
   { generateId }: Services,
-  bookmark: Bookmark,
+  { hasUnreadableDate, ...fields }: Bookmark,
   defaultTime: number,
   momentLabel: string | null
 ): ImportedSave {
-  const link = parseLink(bookmark.url);
-  const createdAt = bookmark.createdAt ?? defaultTime;
-  const save = { ...buildSave(link, generateId(), createdAt), ...bookmark, createdAt };
-  const { topicIds, ...importedSave } =
+  const link = parseLink(fields.url);
+  const save = buildSave(link, generateId(), fields.createdAt ?? defaultTime);
+  const { topicIds, ...defaults } =
     momentLabel === null
       ? save
       : addLinkMoment(save, { seconds: link.startSeconds, label: momentLabel }, generateId);
-  return { ...importedSave, topicNames: bookmark.topicNames };
+  return { ...defaults, ...fields, createdAt: save.createdAt };
 }
 
 /**
@@ -96,6 +97,7 @@ export async function readBookmarkFiles(
   const momentLabel = isAppExport ? null : sharedMomentLabel;
   const saves: ImportedSave[] = [];
   const skippedRows: SkippedRow[] = [];
+  let unreadableDateCount = 0;
 
   for (const batch of splitIntoBatches(rows, ROWS_PER_BATCH)) {
     const completedCount = saves.length + skippedRows.length;
@@ -103,6 +105,7 @@ export async function readBookmarkFiles(
     const result = convertRows(batch, readDate);
     skippedRows.push(...result.skippedRows);
     for (const bookmark of result.bookmarks) {
+      if (bookmark.hasUnreadableDate) unreadableDateCount++;
       // Descending times keep undated bookmarks in file order, since the Vault lists newest first.
       saves.push(buildImportedSave(services, bookmark, importTime - saves.length, momentLabel));
     }
@@ -110,5 +113,5 @@ export async function readBookmarkFiles(
 
   const hasLinks = saves.length > 0 || skippedRows.some(row => row.reason === 'extraCells');
   if (!hasLinks) throw new BookmarkFileError('noLinks');
-  return { saves, skippedRows, isAppExport };
+  return { saves, skippedRows, unreadableDateCount, isAppExport };
 }

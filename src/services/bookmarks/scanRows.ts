@@ -1,4 +1,5 @@
 import { MAX_BOOKMARK_COUNT } from '@/constants/limits';
+import { normalizeLineEndings } from '@/utils/parsing/normalizeLineEndings';
 
 import { BookmarkFileError } from './BookmarkFileError';
 import type { BookmarkRow } from './bookmarkTypes';
@@ -9,9 +10,6 @@ import { scanLinkListRows } from './scanLinkListRows';
 
 /** Matches the U+FEFF at the start of a file. */
 const BYTE_ORDER_MARK_PATTERN = /^\ufeff/;
-
-/** Matches `\r\n`, a lone `\r`, and the `\r\r\n` of a file that was converted twice. */
-const LINE_ENDING_PATTERN = /\r\r\n|\r\n?/g;
 
 /** Matches the start of `<!DOCTYPE NETSCAPE-Bookmark-file-1>` and `<DL>`; rejects `<https://…>`. */
 const MARKUP_PATTERN = /^\s*<(?:[!?]|[a-z][a-z\d]*[\s>])/i;
@@ -36,7 +34,7 @@ export function scanRows(fileText: string): Iterable<BookmarkRow> {
   // UTF-16 without a byte order mark can be valid UTF-8, with a NUL beside each ASCII character.
   if (fileText.includes('\0')) throw new BookmarkFileError('unreadableEncoding');
 
-  const text = fileText.replace(BYTE_ORDER_MARK_PATTERN, '').replace(LINE_ENDING_PATTERN, '\n');
+  const text = normalizeLineEndings(fileText.replace(BYTE_ORDER_MARK_PATTERN, ''));
   if (UNSUPPORTED_FORMAT_PATTERN.test(text)) throw new BookmarkFileError('unsupportedFormat');
   if (MARKUP_PATTERN.test(text)) {
     assertLinkCount(text, ANCHOR_PATTERN);

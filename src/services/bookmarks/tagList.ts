@@ -1,15 +1,19 @@
 import { z } from 'zod';
 
-import { parseJson } from '@/services/preview/page/parseJson';
+import { parseJson } from '@/utils/parsing/parseJson';
 
 /** Matches the separators of `bread, rye`, `bread|rye` and `bread;rye`. */
 const TAG_SEPARATOR_PATTERN = /[,|;\n]/;
 
 const tagArraySchema = z.array(z.string());
 
-/** Reads a JSON array of names, or names between separators. */
+function parseNameArray(text: string): string[] | undefined {
+  return tagArraySchema.safeParse(parseJson(text) ?? parseJson(text.replaceAll("'", '"'))).data;
+}
+
+/** Reads `["bread","rye"]`, `['bread', 'rye']`, or names between separators. */
 export function parseTagList(text: string): string[] {
-  const jsonNames = text.startsWith('[') ? tagArraySchema.safeParse(parseJson(text)).data : null;
+  const jsonNames = text.startsWith('[') ? parseNameArray(text) : null;
   return (jsonNames ?? text.split(TAG_SEPARATOR_PATTERN)).map(name => name.trim()).filter(Boolean);
 }
 

@@ -1,11 +1,10 @@
+import { normalizeLineEndings } from '@/utils/parsing/normalizeLineEndings';
+
 /** Matches the characters of inline syntax, such as the `*` of `*bold*` and the `&` of `&amp;`. */
 const INLINE_SYNTAX_PATTERN = /[\\`*_[\]<>#|~$]|&(?=#?\w+;)/g;
 
 /** Matches what makes a line a list item or a heading's underline: `-`, `=`, or the `.` of `1. `. */
 const BLOCK_SYNTAX_PATTERN = /^[-+=]|(?<=^\d{1,9})[.)](?=\s|$)/;
-
-/** Matches `\n`, `\r\n` and `\r`. */
-const LINE_BREAK_PATTERN = /\r\n?|\n/;
 
 /** Matches the line break of `a\nb`, but not those around an empty line. */
 const SINGLE_LINE_BREAK_PATTERN = /(?<!\n)\n(?!\n)/g;
@@ -23,12 +22,12 @@ function escapeLine(line: string): string {
 
 /** Escapes `text` for a heading, a list item or a link label, which must stay on one line. */
 export function escapeInline(text: string): string {
-  return text.split(LINE_BREAK_PATTERN).map(escapeLine).join(' ');
+  return normalizeLineEndings(text).split('\n').map(escapeLine).join(' ');
 }
 
 /** Escapes `text` and keeps its line breaks, which Markdown shows only after two spaces. */
 export function escapeParagraphs(text: string): string {
-  const lines = text.split(LINE_BREAK_PATTERN).map(escapeLine);
+  const lines = normalizeLineEndings(text).split('\n').map(escapeLine);
   return lines.join('\n').replace(SINGLE_LINE_BREAK_PATTERN, '  \n');
 }
 

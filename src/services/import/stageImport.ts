@@ -1,3 +1,5 @@
+import { MAX_BOOKMARK_FILE_BYTES } from '@/constants/limits';
+import { BookmarkFileError } from '@/services/bookmarks/BookmarkFileError';
 import type { SkippedRow } from '@/services/bookmarks/bookmarkTypes';
 import { readBookmarkFiles } from '@/services/bookmarks/readBookmarkFiles';
 import { convertPackagedSave } from '@/services/packages/convertPackagedSave';
@@ -12,20 +14,31 @@ import type { ImportedSave } from '@/types/transfer';
 
 import { extractBookmarkFiles } from './extractBookmarkFiles';
 import { findImportDuplicates, type ImportDuplicate } from './findImportDuplicates';
-import { foldRepeatedLinks } from './foldRepeatedLinks';
+import { mergeRepeatedLinks } from './mergeRepeatedLinks';
 
 interface ImportContent {
   kind: 'package' | 'bookmarks';
   /** The `localPath` of their attachments is relative to `stagingUri`. */
   saves: ImportedSave[];
   skippedRows: SkippedRow[];
-  /** The rows of a bookmark file that were folded into an earlier row of the same link. */
+  /** The rows of a bookmark file that were merged into an earlier row of the same link. */
   repeatedLinkCount: number;
+  unreadableDateCount: number;
 }
 
 /** A valid file that awaits the user's review. */
 export interface StagedImport extends ImportContent, StagedInput {
   duplicates: ImportDuplicate[];
+}
+
+/** Refuses an oversized bookmark file before it is copied. Only an archive can be larger. */
+async function assertPickedFileSize(services: Services, { uri }: PickedFile): Promise<void> {
+  const byteCount = (await services.fileSystem.getFileSize(uri)) ?? 0;
+  if (byteCount <= MAX_BOOKMARK_FILE_BYTES) return;
+
+  // Some Android providers allow no partial read. The copy of such a file is checked instead.
+  const canBeArchive = await isZipFile(services, uri).catch(() => true);
+  if (!canBeArchive) throw new BookmarkFileError('fileTooLarge');
 }
 
 async function readBookmarks(
@@ -34,15 +47,15 @@ async function readBookmarks(
   sharedMomentLabel: string,
   reportProgress: ReportProgress
 ): Promise<ImportContent> {
-  const { saves, skippedRows, isAppExport } = await readBookmarkFiles(
+  const { saves, isAppExport, ...report } = await readBookmarkFiles(
     services,
     fileUris,
     sharedMomentLabel,
     reportProgress
   );
-  const foldedSaves = isAppExport ? saves : foldRepeatedLinks(saves);
-  const repeatedLinkCount = saves.length - foldedSaves.length;
-  return { kind: 'bookmarks', saves: foldedSaves, skippedRows, repeatedLinkCount };
+  const mergedSaves = isAppExport ? saves : mergeRepeatedLinks(saves);
+  const repeatedLinkCount = saves.length - mergedSaves.length;
+  return { kind: 'bookmarks', saves: mergedSaves, repeatedLinkCount, ...report };
 }
 
 async function readImportContent(
@@ -64,19 +77,21 @@ async function readImportContent(
 
   const packagedSaves = await readPackage(services, archive, manifest, reportProgress);
   const saves = packagedSaves.map(save => convertPackagedSave(save, services.generateId));
-  return { kind: 'package', saves, skippedRows: [], repeatedLinkCount: 0 };
+  return { kind: 'package', saves, skippedRows: [], repeatedLinkCount: 0, unreadableDateCount: 0 };
 }
 
 /**
  * Reads `file` and finds its duplicates, without changing the vault. The format is recognised by
  * content, because mail apps drop extensions and MIME types.
  */
-export function stageImport(
+export async function stageImport(
   services: Services,
   file: PickedFile,
   sharedMomentLabel: string,
   reportProgress: ReportProgress
 ): Promise<StagedImport> {
+  await assertPickedFileSize(services, file);
+
   return readPickedFile(services, file, reportProgress, async (copyUri, stagingUri) => {
     const content = await readImportContent(
       services,

@@ -24,6 +24,7 @@ const CHALLENGE_TITLES = [
   'Captcha',
   'DDoS-Guard',
   'Redirecting',
+  'Redirect notice',
   'Loading',
   'Nur einen Moment',
   'Einen Moment bitte',

@@ -1,10 +1,15 @@
 import type { SaveAggregate } from '@/types/save';
 import type { Attachment, ChecklistItem, Moment, RelatedLink } from '@/types/saveChildren';
 import { parseLink } from '@/utils/links/parseLink';
+import { normalizeLineEndings } from '@/utils/parsing/normalizeLineEndings';
+
+function includesLines(text: string, lines: string): boolean {
+  return `\n${normalizeLineEndings(text)}\n`.includes(`\n${normalizeLineEndings(lines)}\n`);
+}
 
 /** Appends `addition` as a paragraph, unless `text` already holds it as whole lines. */
 function appendText(text: string, addition: string): string {
-  if (addition.trim() === '' || `\n${text}\n`.includes(`\n${addition}\n`)) return text;
+  if (addition.trim() === '' || includesLines(text, addition)) return text;
   return text === '' ? addition : `${text}\n\n${addition}`;
 }
 

@@ -10,8 +10,30 @@ describe('a list of links', () => {
     [`1. ${RYE_URL}`, null],
     [`Rye, dark – ${RYE_URL}`, 'Rye, dark'],
     [`- [Rye](${RYE_URL})`, 'Rye'],
+    [`- [x] [Rye](${RYE_URL})`, 'Rye'],
   ])('reads the line %s', (line, personalTitle) => {
     expect(parseBookmarks(line).bookmarks).toMatchObject([{ url: RYE_URL, personalTitle }]);
+  });
+
+  test.each([
+    ['after a pipe', `${RYE_URL} | Rye | Bakery\n${DAL_URL} | Dal`],
+    ['on the line above', `Rye | Bakery\n${RYE_URL}\nDal\n${DAL_URL}`],
+  ])('reads titles %s', (_, text) => {
+    expect(parseBookmarks(text)).toMatchObject({
+      bookmarks: [{ personalTitle: 'Rye | Bakery' }, { personalTitle: 'Dal' }],
+      skippedRows: [],
+    });
+  });
+
+  test.each([
+    ['a heading above several links', `Dinner\n${RYE_URL}\n${DAL_URL}`],
+    ['the text below the first link', `${RYE_URL}\nRye\n${DAL_URL}`],
+    ['the text below each link', `Dinner\n\n${RYE_URL}\nRye\n${DAL_URL}\nDal`],
+  ])('takes no title from %s', (_, text) => {
+    expect(parseBookmarks(text).bookmarks).toMatchObject([
+      { personalTitle: null },
+      { personalTitle: null },
+    ]);
   });
 
   test('keeps the commas of a link', () => {

@@ -36,6 +36,15 @@ describe('products', () => {
     ]);
   });
 
+  test('reads the tags and location of Readwise Reader', () => {
+    const { bookmarks } = parseLines(
+      'URL,Document tags,Location',
+      `${RYE_URL},"['bread', 'rye']",archive`
+    );
+
+    expect(bookmarks).toMatchObject([{ topicNames: ['bread', 'rye'], archived: true }]);
+  });
+
   test('reads the JSON tags of Instapaper', () => {
     const { bookmarks } = parseLines('URL,Title,Tags', `${RYE_URL},Rye,"[""salt, fat"",""rye""]"`);
 
@@ -91,6 +100,14 @@ describe('layouts', () => {
     const { bookmarks } = parseLines('URL', 'https://example.com/@50,30,9z');
 
     expect(bookmarks).toMatchObject([{ url: 'https://example.com/@50,30,9z' }]);
+  });
+
+  test.each([
+    ['a Website column of names', `Title,Website,Video\nRye,Bakery,${RYE_URL}`],
+    ['a space before a quoted link', `Title, URL\n"Rye", "${RYE_URL}"`],
+    ['no header and a space after each comma', `${RYE_URL}, Rye\n${DAL_URL}, Dal`],
+  ])('finds the links of a file with %s', (_, text) => {
+    expect(parseBookmarks(text).bookmarks[0]).toMatchObject({ url: RYE_URL, personalTitle: 'Rye' });
   });
 
   test('keeps several candidates for the title in the note', () => {

@@ -31,6 +31,20 @@ test('reads each part with its own header', async () => {
   expect(saves.map(save => save.personalTitle)).toEqual(['Борщ', 'Dal']);
 });
 
+test.each([
+  ['spring 2024', 'spring 2024', 1],
+  ['2024-03-05', '', 0],
+  ['0', '', 0],
+])(
+  'the date "%s" gives the note "%s" and %i unreadable dates',
+  async (date, note, unreadableDateCount) => {
+    expect(await readParts([`URL,Date\nhttps://example.com,${date}`])).toMatchObject({
+      saves: [{ note }],
+      unreadableDateCount,
+    });
+  }
+);
+
 test('gives undated bookmarks descending times', async () => {
   const { saves } = await readParts(['https://example.com/rye\nhttps://example.com/dal']);
 

@@ -77,6 +77,7 @@ describe.each([
     const device = await createTestDevice();
     const topic = await insertTestTopic(device, 'Salt, fat | acid/heat');
     await insertTestSave(device);
+    await insertTestSave(device, { note: 'Mix\r\nBake\rCool', takeaway: 'Wait\r\na day' });
     await insertTestSave(device, { originalTitle: 'Source title', archived: true });
     await insertTestSave(device, { url: 'https://youtu.be/q3Xw9LmT0aE?t=95', moments: [{}] });
     await insertTestSave(device, {

@@ -42,7 +42,7 @@ test('the duplicate key is derived from the link, not read from the file', async
   expect((await stageImportContent(device, content)).duplicates).toEqual([]);
 });
 
-test('repeated links of a bookmark file fold into one save with all of their Topics and notes', async () => {
+test('repeated links of a bookmark file merge into one save with all of their Topics and notes', async () => {
   const csv = [
     'url,tags,note',
     'https://example.com/dal,Dinner,Soak overnight',
@@ -93,6 +93,37 @@ test('bookmark parts that together exceed the size limit are not extracted', asy
     reason: 'fileTooLarge',
   });
   expect(extractEntries).not.toHaveBeenCalled();
+});
+
+describe('a file over the size limit of bookmarks', () => {
+  async function createDeviceWithOversizedFile() {
+    const device = await createTestDevice();
+    jest.spyOn(device.fileSystem, 'getFileSize').mockResolvedValueOnce(MAX_BOOKMARK_FILE_BYTES + 1);
+    return device;
+  }
+
+  test('is refused before it is copied', async () => {
+    const device = await createDeviceWithOversizedFile();
+    const copyFile = jest.spyOn(device.fileSystem, 'copyFile');
+
+    await expect(stageImportContent(device, 'https://example.com')).rejects.toMatchObject({
+      reason: 'fileTooLarge',
+    });
+    expect(copyFile).not.toHaveBeenCalled();
+  });
+
+  test('is read when it is a package', async () => {
+    const device = await createDeviceWithOversizedFile();
+
+    expect(await stageImportContent(device, PACKAGE)).toMatchObject({ kind: 'package' });
+  });
+
+  test('is copied when its provider allows no partial read', async () => {
+    const device = await createDeviceWithOversizedFile();
+    jest.spyOn(device.fileSystem, 'readBytes').mockRejectedValueOnce(new Error('Unsupported'));
+
+    expect(await stageImportContent(device, PACKAGE)).toMatchObject({ kind: 'package' });
+  });
 });
 
 test('a link that is repeated a thousand times keeps every note', async () => {

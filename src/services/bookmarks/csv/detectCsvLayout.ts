@@ -27,7 +27,7 @@ function throwAmbiguousColumn({ rows, linkRowIndex }: CsvSample, columnIndex: nu
 }
 
 function readHeader(sample: CsvSample, cells: readonly string[], rowIndex: number): Header | null {
-  const { delimiter, linkColumns } = sample;
+  const { delimiter, rows, linkColumns } = sample;
   const namedColumns = findNamedColumns(cells);
   // A lone word such as `Link` can be the heading of a list whose lines hold titles too.
   if (namedColumns.length === 0 || (cells.length === 1 && linkColumns.length === 0)) return null;
@@ -39,12 +39,16 @@ function readHeader(sample: CsvSample, cells: readonly string[], rowIndex: numbe
     columns: namedColumns,
     hasHeader: true,
   };
-  if (namedColumns.some(column => column.field === 'url')) return { sample, layout };
+  // A column such as `Website` or `Address` can hold names, with the links in another column.
+  const namedUrlColumns = namedColumns.filter(column => column.field === 'url');
+  const hasLinks = ({ index }: Column): boolean => rows.some(row => isLinkCell(row[index] ?? ''));
+  if (namedUrlColumns.some(hasLinks)) return { sample, layout };
 
   const [urlColumn, secondUrlColumn] = linkColumns.filter(
     ({ index }) => cells[index] && !namedColumns.some(column => column.index === index)
   );
-  if (!urlColumn) return null;
+  if (!urlColumn) return namedUrlColumns.length > 0 ? { sample, layout } : null;
+
   return { sample, layout: { ...layout, columns: [urlColumn, ...namedColumns] }, secondUrlColumn };
 }
 
@@ -61,9 +65,11 @@ function listHeaderCandidates(sample: CsvSample): Header[] {
 
 /** Without a header, text is a table when its links share a column and most have values beside. */
 function findHeaderlessLayout(sample: CsvSample): CsvLayout | null {
-  const { delimiter, rows, linkRowIndex, linkColumns } = sample;
+  const { text, delimiter, rows, linkRowIndex, linkColumns } = sample;
   const [urlColumn] = linkColumns;
-  if (!urlColumn) return null;
+  // Tab managers write `link | title`, and the title can have further pipes.
+  const isTabList = delimiter === '|' && text.includes(' | ');
+  if (!urlColumn || isTabList) return null;
 
   const linkRows = rows.filter(cells =>
     cells.some(cell => cell.includes('://') || isLinkCell(cell))
@@ -73,7 +79,8 @@ function findHeaderlessLayout(sample: CsvSample): CsvLayout | null {
   if (!hasOneUrlColumn || rowsWithValues.length <= linkRows.length / 2) return null;
 
   // `https://example.com/Paris,Texas` is either one link, or a link and its title.
-  if (linkRows.every(cells => isLinkCell(cells.filter(Boolean).join(delimiter)))) {
+  const joinedRows = linkRows.map(cells => cells.filter(Boolean).join(delimiter));
+  if (joinedRows.every(line => isLinkCell(line) && text.includes(line))) {
     const hasSecondCell = Boolean(linkRows[0]?.[urlColumn.index + 1]);
     if (hasSecondCell && linkRows.length === 1) return null;
     if (hasSecondCell) throwAmbiguousColumn(sample, urlColumn.index + 1);

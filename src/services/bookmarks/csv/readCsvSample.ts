@@ -10,6 +10,7 @@ const WHITESPACE_PATTERN = /\s/;
 
 /** The first rows of a file, split at one candidate delimiter and trimmed. */
 export interface CsvSample {
+  text: string;
   delimiter: string;
   rows: string[][];
   /** The index of the first row that has a link; `rows.length` when none has. */
@@ -31,10 +32,11 @@ function listLinkColumns(cells: readonly string[]): Column[] {
   return columnsWithScheme.length > 0 ? columnsWithScheme : columns;
 }
 
-export function readCsvSample(text: string, delimiter: string): CsvSample {
-  const { data } = parseCsv(text.slice(0, SAMPLE_LENGTH), delimiter, SAMPLE_ROW_COUNT);
+export function readCsvSample(fileText: string, delimiter: string): CsvSample {
+  const text = fileText.slice(0, SAMPLE_LENGTH);
+  const { data } = parseCsv(text, delimiter, SAMPLE_ROW_COUNT);
   const rows = data.map(cells => cells.map(cell => cell.trim()));
   const linkRow = rows.find(cells => cells.some(isLinkCell));
   const linkRowIndex = linkRow ? rows.indexOf(linkRow) : rows.length;
-  return { delimiter, rows, linkRowIndex, linkColumns: listLinkColumns(linkRow ?? []) };
+  return { text, delimiter, rows, linkRowIndex, linkColumns: listLinkColumns(linkRow ?? []) };
 }

@@ -1,5 +1,6 @@
+import { parseJson } from '@/utils/parsing/parseJson';
+
 import type { PageData } from './PageData';
-import { parseJson } from './parseJson';
 
 /** Matches the JSON string at the start of `"Say \"hi\"","id":1`. */
 const JSON_STRING_PATTERN = /^"(?:[^"\\]|\\.)*"/;

@@ -1,4 +1,4 @@
-import { parseJson } from './parseJson';
+import { parseJson } from '@/utils/parsing/parseJson';
 
 export type JsonLdNode = Partial<Record<string, unknown>>;
 

@@ -16,6 +16,6 @@ function mergeRepeats(repeats: readonly ImportedSave[]): ImportedSave {
 }
 
 /** Merges the saves of each link into the first one, which gets the Topics of all of them. */
-export function foldRepeatedLinks(saves: readonly ImportedSave[]): ImportedSave[] {
+export function mergeRepeatedLinks(saves: readonly ImportedSave[]): ImportedSave[] {
   return [...groupByKey(saves, save => save.normalizedUrl).values()].map(mergeRepeats);
 }
