@@ -2,6 +2,7 @@ import type { Save, SaveReference, SaveSummary } from '@/types/save';
 import type { SqlExecutor } from '@/types/sql';
 import { type DuplicateKeyFields, getDuplicateKeys } from '@/utils/saves/getDuplicateKeys';
 
+import { listDuplicateCandidates } from './listDuplicateCandidates';
 import { countRows, IN_JSON_ARRAY, selectValues } from './rows';
 import { getSaveSummaries } from './saveSummaryRepository';
 import { deleteIndexRows } from './searchIndex';
@@ -20,14 +21,8 @@ export async function findDuplicateSaves(
   duplicateKeys: readonly string[],
   excludedSaveId: string | null = null
 ): Promise<Map<string, SaveSummary>> {
-  const keysJson = JSON.stringify(duplicateKeys);
-  const rows = await executor.selectAll<DuplicateKeyFields & { id: string }>(
-    `SELECT id, normalizedUrl, resolvedNormalizedUrl FROM save
-     WHERE (normalizedUrl ${IN_JSON_ARRAY} OR resolvedNormalizedUrl ${IN_JSON_ARRAY})
-       AND id IS NOT ?
-     ORDER BY createdAt, searchRowId`,
-    [keysJson, keysJson, excludedSaveId]
-  );
+  const candidates = await listDuplicateCandidates(executor, duplicateKeys);
+  const rows = candidates.filter(candidate => candidate.id !== excludedSaveId);
   const summaries = await getSaveSummaries(
     executor,
     rows.map(row => row.id)
