@@ -114,6 +114,16 @@ test('several saves can be merged into the same existing save', async () => {
   expect(await listStoredSaves(device)).toMatchObject([{ note: 'Mine\n\nSecond\n\nFirst' }]);
 });
 
+test('an import is refused when its attachments exceed the free space', async () => {
+  const device = await createTestDevice();
+  const stagedImport = await stageImportContent(device, PACKAGE);
+  device.fileSystem.freeBytes = 10;
+
+  const result = commitImport(device, { stagedImport, duplicatesToMerge: [] }, ignoreProgress);
+
+  await expect(result).rejects.toMatchObject({ reason: 'insufficientSpace' });
+});
+
 test('an import of several batches stores every save', async () => {
   const device = await createTestDevice();
   const urls = Array.from({ length: 1_001 }, (_, index) => `https://example.com/${index}`);

@@ -66,6 +66,17 @@ describe.each([
     }
   );
 
+  test('with an entry that extracts to more than its declared size is unreadable', async () => {
+    const device = await createTestDevice();
+    const { listEntries } = device.zipArchiver;
+    device.zipArchiver.listEntries = async uri =>
+      (await listEntries(uri)).map(entry =>
+        entry.path === 'manifest.json' ? { ...entry, uncompressedBytes: 1 } : entry
+      );
+
+    await expect(stageContent(device, archive)).rejects.toMatchObject(UNREADABLE);
+  });
+
   test('that exceeds the free space is refused before it is copied', async () => {
     const device = await createTestDevice();
     device.fileSystem.freeBytes = archive.length - 1;

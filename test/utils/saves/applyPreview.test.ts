@@ -31,6 +31,7 @@ test.each([
   ['refines an unknown site', {}, 'article'],
   ['does not override a known provider', { url: VIDEO_URL }, 'video'],
   ['does not override the user’s choice', { contentType: 'podcast' } as const, 'podcast'],
+  ['is ignored after the first preview', { originalTitle: 'Dal' }, 'web'],
 ])('the declared type %s', (_, fields, expectedType) => {
   const response = buildPreviewResponse({ title: 'Dal', contentType: 'article' });
 

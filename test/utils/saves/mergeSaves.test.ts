@@ -44,6 +44,34 @@ test('missing steps follow the existing ones', () => {
   ]);
 });
 
+test.each([
+  [true, false],
+  [false, true],
+])('favourite %p merged with favourite %p is a favourite', (existing, incoming) => {
+  expect(mergeFields({ favourite: existing }, { favourite: incoming }).favourite).toBe(true);
+});
+
+test('another form of a related link is not added', () => {
+  const merged = mergeFields(
+    { relatedLinks: [{ url: 'https://youtu.be/abc' }] },
+    { relatedLinks: [{ url: 'https://www.youtube.com/watch?v=abc' }] }
+  );
+
+  expect(merged.relatedLinks).toMatchObject([{ url: 'https://youtu.be/abc' }]);
+});
+
+test.each([
+  ['https://short.example/a', 'https://example.com/dal'],
+  ['https://example.com/dal', null],
+])('%s merged with a resolved short link has the resolved key %p', (url, expectedKey) => {
+  const merged = mergeFields(
+    { url },
+    { url: 'https://short.example/a', resolvedNormalizedUrl: 'https://example.com/dal' }
+  );
+
+  expect(merged.resolvedNormalizedUrl).toBe(expectedKey);
+});
+
 test('merging twice changes nothing', () => {
   const text = fc.constantFrom('', 'a', 'b', 'a\nb', ' a ');
   const fields = fc.record({
