@@ -13,7 +13,6 @@ export const topicSchema = z.object({
 export const saveTopicSchema = z.object({ saveId: idSchema, topicId: idSchema });
 
 export type Topic = z.infer<typeof topicSchema>;
-export type SaveTopic = z.infer<typeof saveTopicSchema>;
 
 /** Both added fields ignore archived saves, as the Topic's list does. */
 export interface TopicSummary extends Topic {

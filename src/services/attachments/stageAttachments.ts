@@ -19,7 +19,7 @@ export interface RejectedFile {
   reason: RejectionReason;
 }
 
-export interface StagingResult {
+interface StagingResult {
   attachments: DraftAttachment[];
   rejectedFiles: RejectedFile[];
 }

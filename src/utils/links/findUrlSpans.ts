@@ -18,7 +18,7 @@ const FILE_NAME_PATTERN = /^[\w-]+\.(?:md|py|rs|sh|so|cc|pl|ps|zip|mov|java)$/i;
 const BARE_DOMAIN_PATTERN = /^(?!www\.)[^/:?]+$/i;
 
 /** A URL, and the range of the text from which it was derived. */
-export interface UrlSpan {
+interface UrlSpan {
   url: string;
   start: number;
   end: number;

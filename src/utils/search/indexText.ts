@@ -1,4 +1,4 @@
-export const TRIGRAM_LENGTH = 3;
+const TRIGRAM_LENGTH = 3;
 
 /** Matches the punctuation inside `Node.js`, `Wi-Fi` and `don’t`. */
 const JOINER_PATTERN = /[.'’-](?=\S)/g;
