@@ -13,6 +13,7 @@ import { PasteButton } from './PasteButton';
 import { SaveList } from './SaveList';
 import { SelectionHeader } from './SelectionHeader';
 import { SelectionToolbar } from './SelectionToolbar';
+import { useResetAfterCapture } from './useResetAfterCapture';
 import { VaultFilterBar } from './VaultFilterBar';
 
 interface SaveBrowserProps {
@@ -33,6 +34,7 @@ export const SaveBrowser = ({ header, topicId = null }: SaveBrowserProps): React
   const { endSelection, replaceSelection } = selectionStore.getState();
 
   useBackHandler(isSelecting && isFocused, endSelection);
+  useResetAfterCapture(filterStore, selectionStore);
   // An action must never apply to a selected save that the new filter hides.
   useEffect(
     () => filterStore.subscribe(() => replaceSelection([])),

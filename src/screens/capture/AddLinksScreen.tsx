@@ -12,6 +12,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Section } from '@/components/ui/Section';
 import { useServices } from '@/context/ServicesContext';
+import { useStores } from '@/context/StoresContext';
 import { useDiscardGuard } from '@/hooks/app/useDiscardGuard';
 import { useIncomingShareHold } from '@/hooks/app/useIncomingShareHold';
 import { useSnackbar } from '@/hooks/app/useSnackbar';
@@ -29,6 +30,7 @@ export const AddLinksScreen = ({ route, navigation }: ScreenProps<'AddLinks'>): 
   const services = useServices();
   const showSnackbar = useSnackbar();
   const captureSaves = useCaptureSaves();
+  const { recordCapture } = useStores().capture.getState();
   const previewLoader = usePreviewLoader();
   const { text, topicIds = [] } = route.params;
   const { candidates, status, retry, toggleCandidate } = useLinkCandidates(text, previewLoader);
@@ -53,6 +55,7 @@ export const AddLinksScreen = ({ route, navigation }: ScreenProps<'AddLinks'>): 
       saves
         .filter((_, index) => !selectedCandidates[index]?.previewResponse)
         .forEach(save => previewLoader.fillPreview(save));
+      recordCapture(form.getValues('topicIds'));
       services.systemUi.playHaptic('success');
       showSnackbar({ text: t('capture.linksSaved', { count: saves.length }) });
       allowExit();

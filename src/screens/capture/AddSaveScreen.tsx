@@ -17,7 +17,6 @@ import { Section } from '@/components/ui/Section';
 import { useIncomingShareHold } from '@/hooks/app/useIncomingShareHold';
 import { usePreviewLoader } from '@/hooks/capture/usePreviewLoader';
 import type { ScreenProps } from '@/types/navigation';
-import { suggestTitle } from '@/utils/links/suggestTitle';
 import { getSharedSeconds } from '@/utils/saves/getSharedSeconds';
 
 import { DuplicateSheet } from './DuplicateSheet';
@@ -31,25 +30,24 @@ import { useLinkInspection } from './useLinkInspection';
 export const AddSaveScreen = ({ route: { params } }: ScreenProps<'AddSave'>): ReactElement => {
   const { t } = useTranslation();
   const [dismissedDuplicateId, setDismissedDuplicateId] = useState<string | null>(null);
-  const linkField = useLinkField(params.text);
+  const linkField = useLinkField(params);
   const parsedText = linkField.result?.kind === 'links' ? linkField.result : null;
   const link = parsedText?.links.length === 1 ? parsedText.links[0] : null;
-  const attachedTitle = linkField.isEdited ? null : suggestTitle(params.title ?? '');
-  const form = useAddSaveForm(
-    parsedText?.suggestedTitle ?? attachedTitle ?? '',
-    params.topicIds ?? []
-  );
+  const form = useAddSaveForm(linkField.suggestedTitle ?? '', params.topicIds ?? []);
 
   const previewLoader = usePreviewLoader();
   const inspection = useLinkInspection(link, previewLoader, dismissedDuplicateId);
   const { duplicateSave, previewResponse } = inspection;
   const isDuplicatePromptOpen = duplicateSave !== null && duplicateSave.id !== dismissedDuplicateId;
+  const closeDuplicatePrompt = (): void => setDismissedDuplicateId(duplicateSave?.id ?? null);
   const { saveLink, addToExisting, openLinkList } = useAddSaveActions({
     form,
     linkField,
     previewLoader,
     previewResponse,
     onDuplicate: () => setDismissedDuplicateId(null),
+    // The prompt would cover the field's error.
+    onInvalid: closeDuplicatePrompt,
   });
   useIncomingShareHold(link !== null || linkField.isEdited || form.formState.isDirty);
 
@@ -94,7 +92,7 @@ export const AddSaveScreen = ({ route: { params } }: ScreenProps<'AddSave'>): Re
           sharedSeconds={getSharedSeconds(link, previewResponse)}
           onAddToExisting={() => addToExisting(duplicateSave.id)}
           onSaveSeparately={() => saveLink({ isDuplicateAllowed: true })}
-          onClose={() => setDismissedDuplicateId(duplicateSave.id)}
+          onClose={closeDuplicatePrompt}
         />
       )}
     </FormProvider>

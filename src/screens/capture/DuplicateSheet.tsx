@@ -32,14 +32,16 @@ export const DuplicateSheet = ({
   const { formatDate } = useFormatters();
   const moments = useSave(existingSave.id).data?.moments;
   const isMomentNew = moments?.every(moment => moment.seconds !== sharedSeconds);
-  const messageKey = existingSave.archived ? 'duplicateArchivedMessage' : 'duplicateMessage';
+  const messageKey = existingSave.archived
+    ? 'capture.duplicateArchivedMessage'
+    : 'capture.duplicateMessage';
 
   return (
     <ModalSheet onClose={onClose}>
       <View className="gap-3">
         <SheetHeader
           title={t('capture.duplicateTitle')}
-          message={t(`capture.${messageKey}`, { date: formatDate(existingSave.createdAt) })}
+          message={t(messageKey, { date: formatDate(existingSave.createdAt) })}
         />
         <Card>
           <SaveRow save={existingSave} />

@@ -9,6 +9,7 @@ import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { getDisplayCreator } from '@/utils/links/getDisplayCreator';
+import { getDisplayHost } from '@/utils/links/getDisplayHost';
 import { getDisplayTitle } from '@/utils/links/getDisplayTitle';
 import { formatTimestamp } from '@/utils/time/formatTimestamp';
 
@@ -19,10 +20,16 @@ interface LinkCandidateRowProps {
   onToggle: () => void;
 }
 
+/** Appends the path to a title that is only the host, to distinguish the links of one site. */
+function getCandidateTitle({ link, headline }: LinkCandidate): string {
+  const title = getDisplayTitle(headline);
+  return title === getDisplayHost(link.url) ? title + new URL(link.url).pathname : title;
+}
+
 export const LinkCandidateRow = ({ candidate, onToggle }: LinkCandidateRowProps): ReactElement => {
   const { t } = useTranslation();
   const { link, headline, previewResponse, duplicateLocation, isSelected } = candidate;
-  const title = getDisplayTitle(headline);
+  const title = getCandidateTitle(candidate);
   const isLoading = previewResponse === undefined && duplicateLocation === null;
   const detail =
     link.startSeconds === null

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { TextField } from '@/components/ui/TextField';
 import { getSharedTextErrorMessage } from '@/utils/forms/getSharedTextErrorMessage';
@@ -17,14 +18,21 @@ export const LinkTextField = ({
 }: LinkTextFieldProps): ReactElement => {
   const { t } = useTranslation();
   const { text, result, changeText, confirmText } = linkField;
+  const inputRef = useRef<TextInput>(null);
 
   const handleChange = (nextText: string): void => {
     const pasted = changeText(nextText);
     if (pasted?.kind === 'links' && pasted.links.length > 1) onPasteSeveralLinks(nextText);
   };
 
+  const clearText = (): void => {
+    changeText('');
+    inputRef.current?.focus();
+  };
+
   return (
     <TextField
+      ref={inputRef}
       icon="link-outline"
       label={t('capture.link')}
       placeholder={t('capture.linkPlaceholder')}
@@ -39,7 +47,7 @@ export const LinkTextField = ({
       returnKeyType="done"
       onChangeText={handleChange}
       onBlur={() => text !== '' && confirmText()}
-      onClear={() => changeText('')}
+      onClear={clearText}
     />
   );
 };

@@ -2,6 +2,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
+import { useStores } from '@/context/StoresContext';
 import { useDiscardGuard } from '@/hooks/app/useDiscardGuard';
 import { useStackNavigation } from '@/hooks/app/useStackNavigation';
 import { useCaptureSave } from '@/hooks/capture/useCaptureSave';
@@ -19,6 +20,7 @@ interface AddSaveInputs {
   previewLoader: PreviewLoader;
   previewResponse: PreviewResponse | undefined;
   onDuplicate: () => void;
+  onInvalid: () => void;
 }
 
 interface AddSaveActions {
@@ -27,22 +29,21 @@ interface AddSaveActions {
   openLinkList: (text: string) => void;
 }
 
-/** The three ways forward from Add Save. Each keeps what the user has entered. */
+/** The three ways forward from Add Save. */
 export function useAddSaveActions(inputs: AddSaveInputs): AddSaveActions {
-  const { form, linkField, previewLoader, previewResponse, onDuplicate } = inputs;
+  const { form, linkField, previewLoader, previewResponse, onDuplicate, onInvalid } = inputs;
   const { t } = useTranslation();
   const services = useServices();
   const navigation = useStackNavigation();
   const captureSave = useCaptureSave();
+  const { recordCapture } = useStores().capture.getState();
   const { isDirty, dirtyFields } = form.formState;
   const { allowExit } = useDiscardGuard(isDirty || linkField.isEdited);
 
   const openLinkList = (text: string): void => {
-    const params = { text, topicIds: form.getValues('topicIds') };
-    // The list has no title or note field, so a form with entries stays open beneath it.
-    if (isDirty) return navigation.push('AddLinks', params);
-    allowExit();
-    navigation.replace('AddLinks', params);
+    // The list has no title or note field, so the discard guard asks before either is dropped.
+    if (!dirtyFields.personalTitle && !dirtyFields.note) allowExit();
+    navigation.replace('AddLinks', { text, topicIds: form.getValues('topicIds') });
   };
 
   const submitForm = (onValid: (save: SaveAggregate) => void): void => {
@@ -59,11 +60,12 @@ export function useAddSaveActions(inputs: AddSaveInputs): AddSaveActions {
           fields: { ...values, personalTitle: values.personalTitle || null },
         })
       );
-    void form.handleSubmit(handleValid)();
+    void form.handleSubmit(handleValid, onInvalid)();
   };
 
   const showStoredSave = (save: SaveAggregate): void => {
     if (!previewResponse) previewLoader.fillPreview(save);
+    recordCapture(save.topicIds);
     services.systemUi.playHaptic('success');
     allowExit();
     navigation.replace('SaveDetail', { saveId: save.id });

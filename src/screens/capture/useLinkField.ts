@@ -1,15 +1,18 @@
 import { useState } from 'react';
 
 import { MAX_SHARED_TEXT_LENGTH } from '@/constants/limits';
+import type { CaptureParams } from '@/types/navigation';
 import { parseSharedText, type SharedTextResult } from '@/utils/links/parseSharedText';
+import { suggestTitle } from '@/utils/links/suggestTitle';
 
-/** A change of at least this many characters is a paste; no key or suggestion adds as many. */
-const MIN_PASTE_LENGTH = 10;
+import { isPastedChange } from './isPastedChange';
 
 interface LinkFieldState {
   text: string;
   /** Null while the user is typing, so that no half-typed address is ever requested. */
   result: SharedTextResult | null;
+  /** The words that came with the link. Typing keeps them; a paste or clearing drops them. */
+  suggestedTitle: string | null;
 }
 
 export interface LinkField extends LinkFieldState {
@@ -20,36 +23,50 @@ export interface LinkField extends LinkFieldState {
   confirmText: () => SharedTextResult;
 }
 
-function parseFieldText(text: string): LinkFieldState & { result: SharedTextResult } {
+const EMPTY_STATE: LinkFieldState = { text: '', result: null, suggestedTitle: null };
+
+function parseFieldText(
+  text: string,
+  fallbackTitle: string | null
+): LinkFieldState & { result: SharedTextResult } {
+  const result = parseSharedText(text);
+  if (result.kind === 'links' && result.links.length === 1) {
+    // The words beside the link move to the title field.
+    const suggestedTitle = result.suggestedTitle ?? fallbackTitle;
+    return { text: result.links[0].url, result, suggestedTitle };
+  }
+
   // Text past the limit would stall the native input, so only its error is shown.
-  return { text: text.length > MAX_SHARED_TEXT_LENGTH ? '' : text, result: parseSharedText(text) };
+  const visibleText = text.length > MAX_SHARED_TEXT_LENGTH ? '' : text;
+  return { text: visibleText, result, suggestedTitle: fallbackTitle };
 }
 
-function createInitialState(sharedText: string): LinkFieldState {
-  if (sharedText.trim() === '') return { text: '', result: null };
-
-  const { text, result } = parseFieldText(sharedText);
-  // The words beside the link move to the title field.
-  return { text: result.kind === 'links' ? result.links[0].url : text, result };
+function applyTextChange(state: LinkFieldState, text: string): LinkFieldState {
+  if (text === '') return EMPTY_STATE;
+  if (isPastedChange(state.text, text)) return parseFieldText(text, null);
+  return { ...state, text, result: null };
 }
 
-export function useLinkField(sharedText: string): LinkField {
-  const [initialState] = useState(() => createInitialState(sharedText));
+export function useLinkField(share: CaptureParams): LinkField {
+  const [initialState] = useState(() =>
+    share.text.trim() === ''
+      ? EMPTY_STATE
+      : parseFieldText(share.text, suggestTitle(share.title ?? ''))
+  );
   const [state, setState] = useState(initialState);
 
   return {
     ...state,
     isEdited: state.text !== '' && state.text !== initialState.text,
     changeText: text => {
-      const isPaste = text !== '' && Math.abs(text.length - state.text.length) >= MIN_PASTE_LENGTH;
-      const nextState = isPaste ? parseFieldText(text) : { text, result: null };
+      const nextState = applyTextChange(state, text);
       setState(nextState);
       return nextState.result;
     },
     confirmText: () => {
       if (state.result) return state.result;
 
-      const nextState = parseFieldText(state.text);
+      const nextState = parseFieldText(state.text, state.suggestedTitle);
       setState(nextState);
       return nextState.result;
     },

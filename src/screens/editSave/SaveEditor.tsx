@@ -27,7 +27,7 @@ import { EditorHeader } from './EditorHeader';
 import { buildFormValues } from './editSaveValues';
 import { FormSection } from './FormSection';
 import { MomentsField } from './MomentsField';
-import { prepareSection } from './prepareSection';
+import { findNewMomentField, prepareSection } from './prepareSection';
 import { RelatedLinksField } from './RelatedLinksField';
 import { useDeferredFocus } from './useDeferredFocus';
 
@@ -53,12 +53,13 @@ export const SaveEditor = ({ save, section, incomingSave }: SaveEditorProps): Re
   const picker = useAttachmentPicker(save.id, attachments =>
     form.setValue('attachments', [...form.getValues('attachments'), ...attachments])
   );
-  useDeferredFocus(form.setFocus, focusedFieldName);
+  useDeferredFocus(form.setFocus, focusedFieldName ?? findNewMomentField(save, initialSave));
 
   const handleStored = (): void => {
-    // "Add to existing" opens this form with no Save Detail beneath it.
-    if (incomingSave) navigation.replace('SaveDetail', { saveId: save.id });
-    else navigation.goBack();
+    // "Add to existing" opens this form above whichever screen received the share.
+    const previousParams = navigation.getState().routes.at(-2)?.params ?? {};
+    if ('saveId' in previousParams && previousParams.saveId === save.id) navigation.goBack();
+    else navigation.replace('SaveDetail', { saveId: save.id });
   };
 
   return (

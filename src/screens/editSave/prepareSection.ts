@@ -1,6 +1,7 @@
 import type { FieldPath } from 'react-hook-form';
 
 import type { EditSection } from '@/types/navigation';
+import type { SaveAggregate } from '@/types/save';
 
 import {
   BLANK_MOMENT,
@@ -47,4 +48,14 @@ export function prepareSection(
     default:
       return { defaultValues: values };
   }
+}
+
+/** Returns the label field of the moment that `mergedSave` has and `storedSave` lacks. */
+export function findNewMomentField(
+  storedSave: SaveAggregate,
+  mergedSave: SaveAggregate
+): FieldPath<EditSaveValues> | undefined {
+  const storedIds = new Set(storedSave.moments.map(({ id }) => id));
+  const index = mergedSave.moments.findIndex(({ id }) => !storedIds.has(id));
+  return index === -1 ? undefined : `moments.${index}.label`;
 }

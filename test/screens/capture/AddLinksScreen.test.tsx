@@ -54,3 +54,12 @@ test('previews load three at a time, and continue after saving', async () => {
 
   await waitFor(() => expect(screen.getAllByText('Recipe')).toHaveLength(4));
 });
+
+test('links whose title is only the host are listed with their paths', async () => {
+  const device = await createTestDevice();
+  await renderApp(device);
+
+  await pasteText(device, 'instagram.com/reel/C9xTm4PoLqA instagram.com/reel/C1aBc2DeF3g');
+
+  expect(await screen.findByText('instagram.com/reel/C1aBc2DeF3g')).toBeOnTheScreen();
+});

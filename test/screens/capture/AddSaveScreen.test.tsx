@@ -45,6 +45,33 @@ describe('the link field', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(expectedLimit, { exact: false });
   });
 
+  test('moves the words of a paste to the title', async () => {
+    await pasteText(device, '');
+
+    await fillField('Link', `Best dal ${DAL_URL}`);
+
+    expect(await screen.findByDisplayValue('Best dal')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Link')).toHaveDisplayValue(DAL_URL);
+  });
+
+  test('keeps the offered title when the link is corrected', async () => {
+    await pasteText(device, `Best dal ${DAL_URL}x`);
+
+    await fillField('Link', DAL_URL);
+    await submitForm();
+
+    expect(await listStoredSaves(device)).toMatchObject([{ personalTitle: 'Best dal' }]);
+  });
+
+  test('asks before the list of several pasted links drops a typed note', async () => {
+    await pasteText(device, '');
+    await fillField('Note', 'Uses one pot');
+
+    await fillField('Link', `${DAL_URL} https://example.com/rice`);
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   test('requests no address while it is being typed', async () => {
     await pasteText(device, '');
 

@@ -4,7 +4,7 @@ import { createTestDevice } from '@test/support/createTestDevice';
 import { buildPreviewResponse, createDeferredResponse } from '@test/support/previewResponses';
 import { renderApp } from '@test/support/renderApp';
 import { insertTestSave, listStoredSaves } from '@test/support/testRows';
-import { fillField, pasteText, pressControl } from '@test/support/userActions';
+import { fillField, pasteText, pressControl, shareText } from '@test/support/userActions';
 
 const LESSON_URL = 'https://youtu.be/aB3dE_f-9Xk';
 const SHORT_URL = 'https://bit.ly/3AbCdE';
@@ -54,6 +54,28 @@ test('"Save separately" keeps both saves', async () => {
   await screen.findByRole('button', { name: 'Edit' });
 
   expect(await listStoredSaves(device)).toHaveLength(2);
+});
+
+test('an invalid field closes the sheet, so that its error is visible', async () => {
+  const device = await renderAppWithLesson();
+  await pasteText(device, '');
+  await fillField('Your title', 'a'.repeat(501));
+  await fillField('Link', LESSON_URL);
+
+  await pressControl('Save separately');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Use at most 500 characters');
+});
+
+test('adding to the save that is open leaves one Save Detail in the stack', async () => {
+  const device = await renderAppWithLesson();
+  await pressControl('Lesson');
+  await shareText(device, LESSON_URL);
+  await addToExistingSave();
+
+  await pressControl('Back');
+
+  expect(await screen.findByRole('heading', { name: 'Vault' })).toBeOnTheScreen();
 });
 
 test('an archived save counts as a duplicate', async () => {

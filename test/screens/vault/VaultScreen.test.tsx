@@ -6,7 +6,7 @@ import { failSql } from '@test/support/failSql';
 import { getListTexts } from '@test/support/getListTexts';
 import { renderApp } from '@test/support/renderApp';
 import { insertTestSave, listStoredSaves } from '@test/support/testRows';
-import { pressControl } from '@test/support/userActions';
+import { pasteText, pressControl } from '@test/support/userActions';
 
 async function renderVault(...saves) {
   const device = await createTestDevice();
@@ -54,6 +54,17 @@ test('"Clear filters" leaves the no-match state', async () => {
   await pressControl('Clear filters');
 
   await expectTitles(['Save A']);
+});
+
+test('a link that is saved while a filter hides it is listed afterwards', async () => {
+  const device = await renderVault({ personalTitle: 'Save A' });
+  await pressControl('Favourites');
+  await pasteText(device, 'Save B https://example.com/dal');
+  await pressControl('Save to vault');
+
+  await pressControl('Back');
+
+  await expectTitles(['Save B', 'Save A']);
 });
 
 test('a vault with only archived saves offers to show them', async () => {
