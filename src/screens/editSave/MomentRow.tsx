@@ -19,10 +19,17 @@ const TIME_FIELD_WIDTH = 84;
 interface MomentRowProps {
   index: number;
   onPasteChapters: (chapters: Chapter[]) => void;
+  /** Set on the last row, where Return in a filled label starts the next moment. */
+  onAddNext: (() => void) | undefined;
   onRemove: () => void;
 }
 
-export const MomentRow = ({ index, onPasteChapters, onRemove }: MomentRowProps): ReactElement => {
+export const MomentRow = ({
+  index,
+  onPasteChapters,
+  onAddNext,
+  onRemove,
+}: MomentRowProps): ReactElement => {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const { control, setFocus, trigger } = useFormContext<EditSaveValues>();
@@ -30,6 +37,7 @@ export const MomentRow = ({ index, onPasteChapters, onRemove }: MomentRowProps):
   const label = useController({ control, name: `moments.${index}.label` });
   const { ref: timeRef, ...timeField } = time.field;
   const { ref: labelRef, ...labelField } = label.field;
+  const canAddNext = onAddNext !== undefined && hasText(labelField.value);
 
   const handleTimeChange = (text: string): void => {
     const chapters = findPastedChapters(timeField.value, text);
@@ -92,6 +100,10 @@ export const MomentRow = ({ index, onPasteChapters, onRemove }: MomentRowProps):
         value={labelField.value}
         onChangeText={handleLabelChange}
         onBlur={labelField.onBlur}
+        selectTextOnFocus={labelField.value === t('saves.sharedMoment')}
+        returnKeyType={onAddNext ? 'next' : 'done'}
+        submitBehavior={canAddNext ? 'submit' : 'blurAndSubmit'}
+        onSubmitEditing={canAddNext ? onAddNext : undefined}
         className="flex-1"
       />
     </RemovableRow>

@@ -24,6 +24,9 @@ export const MomentsField = (): ReactElement => {
   const showPasteError = (text: string): void =>
     showSnackbar({ text, icon: 'alert-circle-outline' });
 
+  const addMoment = (): void =>
+    append(BLANK_MOMENT, { focusName: `moments.${fields.length}.time` });
+
   const addChapters = (chapters: Chapter[]): void => {
     if (chapters.length === 0) return showPasteError(t('edit.noChapters'));
     if (chapters.length > MAX_ROWS_PER_PASTE) return showPasteError(pasteTooLongText);
@@ -54,13 +57,11 @@ export const MomentsField = (): ReactElement => {
           key={field.id}
           index={index}
           onPasteChapters={addChapters}
+          onAddNext={index === fields.length - 1 ? addMoment : undefined}
           onRemove={() => remove(index)}
         />
       ))}
-      <ActionRow
-        label={t('edit.addMoment')}
-        onPress={() => append(BLANK_MOMENT, { focusName: `moments.${fields.length}.time` })}
-      />
+      <ActionRow label={t('edit.addMoment')} onPress={addMoment} />
       <ActionRow
         icon="clipboard-outline"
         label={t('edit.pasteChapters')}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { TextButton } from '@/components/ui/TextButton';
 
-const MAX_INLINE_ROW_COUNT = 10;
+const MAX_INLINE_ROW_COUNT = 20;
 const COLLAPSED_ROW_COUNT = 6;
 
 /** A RowGroup that starts collapsed when it is long, so that the sections below stay in reach. */

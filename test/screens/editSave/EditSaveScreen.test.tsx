@@ -1,7 +1,8 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
-import { fillField, pressControl } from '@test/support/userActions';
+import { renderSaveDetail } from '@test/support/renderSaveDetail';
+import { fillField, pressControl, shareText } from '@test/support/userActions';
 
 import { openEditor, submitEditor } from './editorActions';
 
@@ -63,6 +64,24 @@ test.each([
   await openEditor({ moments: [{}], checklistItems: STEPS, relatedLinks: [{}] }, buttonName);
 
   await expectFocus(expectedLabel, '');
+});
+
+test('"Add to existing" focuses the label of the new moment', async () => {
+  const url = 'https://youtu.be/aB3dE_f-9Xk';
+  const device = await renderSaveDetail({ url, moments: [{ seconds: 10 }, { seconds: 900 }] });
+  await shareText(device, `${url}?t=440`);
+
+  await pressControl('Add to existing');
+
+  await expectFocus('Moment label', 'Shared moment');
+});
+
+test('Return in the label of the last moment starts the next moment', async () => {
+  await openEditor({ moments: [{ label: 'The roll' }] });
+
+  await pressReturn('Moment label');
+
+  await expectFocus('Moment time', '');
 });
 
 test('Done shows the errors and focuses the topmost', async () => {
