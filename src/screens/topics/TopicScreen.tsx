@@ -5,6 +5,7 @@ import { SaveBrowser } from '@/components/saveBrowser/SaveBrowser';
 import { SaveListSkeleton } from '@/components/saveBrowser/SaveListSkeleton';
 import { EntityFallback } from '@/components/ui/EntityFallback';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useRemoveDeletedRoute } from '@/hooks/data/useRemoveDeletedRoute';
 import { useTopics } from '@/hooks/topics/useTopics';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -20,6 +21,7 @@ const SKELETON = (
 export const TopicScreen = ({ route, navigation }: ScreenProps<'Topic'>): ReactElement => {
   const topicsQuery = useTopics();
   const topic = topicsQuery.data?.find(({ id }) => id === route.params.topicId);
+  useRemoveDeletedRoute(topicsQuery.isSuccess && !topic);
   if (!topic) return <EntityFallback query={topicsQuery} skeleton={SKELETON} namespace="topics" />;
 
   return (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { EntityFallback } from '@/components/ui/EntityFallback';
+import { useRemoveDeletedRoute } from '@/hooks/data/useRemoveDeletedRoute';
 import { useTryListContent } from '@/hooks/tryLists/tryListQueries';
 import type { TryListContent } from '@/types/tryList';
 
@@ -17,6 +18,7 @@ export const TryListLoader = ({
   children,
 }: TryListLoaderProps): ReactElement => {
   const contentQuery = useTryListContent(tryListId);
+  useRemoveDeletedRoute(contentQuery.data === null);
   if (contentQuery.data) return children(contentQuery.data);
 
   return <EntityFallback query={contentQuery} skeleton={skeleton} namespace="tryLists" />;

@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { countRows } from '@/database/rows';
-import type { TestDevice } from '@test/support/createTestDevice';
+import { createTestDevice, type TestDevice } from '@test/support/createTestDevice';
 import { failSql } from '@test/support/failSql';
+import { renderApp } from '@test/support/renderApp';
 import { renderSaveDetail } from '@test/support/renderSaveDetail';
-import { listStoredSaves } from '@test/support/testRows';
+import { insertTestSave, insertTestTopic, listStoredSaves } from '@test/support/testRows';
 import { pressControl } from '@test/support/userActions';
 
 const ENDED_TRIAL = { firstSaveAt: 0 };
@@ -193,4 +194,21 @@ test('a confirmed Delete removes the save and returns to the Vault', async () =>
 
   expect(await screen.findByRole('button', { name: 'Paste link' })).toBeOnTheScreen();
   expect(await listStoredSaves(device)).toEqual([]);
+});
+
+test('Back skips an earlier Save Detail of a deleted save', async () => {
+  const device = await createTestDevice();
+  const topic = await insertTestTopic(device, 'Guitar');
+  await insertTestSave(device, { personalTitle: 'Lesson', topicIds: [topic.id] });
+  await renderApp(device);
+  for (const name of ['Lesson', 'Guitar', 'Lesson', 'More actions', 'Delete']) {
+    await pressControl(name);
+  }
+  await screen.findByText('Delete this save?');
+  await pressControl('Delete');
+  await screen.findByText('No saves in this Topic');
+
+  await pressControl('Back');
+
+  expect(await screen.findByRole('heading', { name: 'Vault' })).toBeOnTheScreen();
 });
