@@ -56,6 +56,18 @@ const FetchPreviewsSteps = ({
       </StatusPanel>
     );
   }
+  if (state.status === 'succeeded' && state.result.foundCount === 0) {
+    return (
+      <StatusPanel
+        icon="image"
+        tone="muted"
+        title={t('selection.noPreviewsFound')}
+        message={t('selection.noPreviewsFoundMessage')}
+      >
+        <ActionButton label={t('common.done')} onPress={onDone} />
+      </StatusPanel>
+    );
+  }
   if (state.status === 'succeeded' || count === 0) {
     const title =
       state.status === 'succeeded'

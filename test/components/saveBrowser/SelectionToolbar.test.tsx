@@ -94,3 +94,14 @@ test('"Fetch previews" requests only the selected saves that lack one', async ()
 
   expect(device.previewFetcher.requestedUrls).toEqual([drillSave.url]);
 });
+
+test('"Fetch previews" says so when no site provides one', async () => {
+  await startSelecting('Scale drill');
+  await pressControl('More actions');
+  await pressControl('Fetch previews');
+  await screen.findByText('1 save has no preview');
+
+  await pressControl('Fetch previews');
+
+  expect(await screen.findByText('No previews found')).toBeOnTheScreen();
+});
