@@ -15,7 +15,7 @@ test('add save', async ({ app }) => {
 test('add save without a preview', async ({ app }) => {
   await app.shareText('Remember to buy strings');
   await app.takeScreenshot('capture-no-link');
-  await app.fillField(app.t('capture.link'), 'example.com/guides/hand-cut-dovetails');
+  await app.fillField(app.t('saves.link'), 'example.com/guides/hand-cut-dovetails');
   await app.takeScreenshot('capture-no-preview');
 });
 

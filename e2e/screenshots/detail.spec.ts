@@ -89,7 +89,7 @@ test('large save', async ({ app, page }) => {
   await app.pressControl(app.t('detail.readAll'));
   await app.takeScreenshot('detail-large-note');
   await app.pressControl(app.t('common.done'));
-  await scrollToHeading(app, app.t('detail.attachments'));
+  await scrollToHeading(app, app.t('saves.attachments'));
   await app.takeScreenshot('detail-large-attachments');
   await app.pressControl('Hand position.jpg');
   await app.pressControl(app.t('detail.viewer.next'));
@@ -127,7 +127,7 @@ test('history', async ({ app, page }) => {
   await app.pressControl(SAMPLE_TITLE);
   await app.takeScreenshot('history-offline');
   await expect(app.getControl(app.t('opening.openAnyway'))).toBeHidden();
-  await app.pressControl(app.t('history.clear'));
+  await app.pressControl(app.t('common.clear'));
   await app.takeScreenshot('history-clear');
   await app.pressControl(app.t('history.clearConfirm'));
   await app.takeScreenshot('history-empty');

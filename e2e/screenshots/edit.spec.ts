@@ -30,7 +30,7 @@ async function attachFiles(page: Page, app: AppDriver, filePaths: string[]) {
   const fileChooser = page.waitForEvent('filechooser');
   await app.pressControl(app.t('attachments.source.documents'));
   await (await fileChooser).setFiles(filePaths);
-  await app.getControl(app.t('attachments.add')).waitFor();
+  await app.getControl(app.t('saves.add.attachments')).waitFor();
 }
 
 test('edit a save', async ({ app, page }) => {
@@ -41,7 +41,7 @@ test('edit a save', async ({ app, page }) => {
   await expect(page.getByLabel(app.t('edit.momentTime')).nth(2)).toBeFocused();
   await app.takeScreenshot('edit-field-error');
 
-  await scrollToTop(app.getControl(app.t('edit.checklist'), 'heading'));
+  await scrollToTop(app.getControl(app.t('saves.checklist'), 'heading'));
   const getHandle = (position: number) =>
     app.getControl(app.t('edit.reorder.handle', { position, total: 3 }));
   const target = (await getHandle(2).boundingBox())!;
@@ -57,15 +57,15 @@ test('edit a save', async ({ app, page }) => {
   await page.evaluate(() => {
     knackmark.adapters.pickers.requestCameraPermission = async () => false;
   });
-  await app.pressControl(app.t('attachments.add'));
+  await app.pressControl(app.t('saves.add.attachments'));
   await app.takeScreenshot('edit-attachment-sources');
   await app.pressControl(app.t('attachments.source.camera'));
-  await scrollToTop(app.getControl(app.t('detail.attachments'), 'heading'));
+  await scrollToTop(app.getControl(app.t('saves.attachments'), 'heading'));
   await app.takeScreenshot('edit-camera-denied');
 
   await app.fillField(app.t('edit.linkUrl'), 'the tab');
   await app.pressControl(app.t('common.done'));
-  await scrollToTop(app.getControl(app.t('detail.relatedLinks'), 'heading'));
+  await scrollToTop(app.getControl(app.t('saves.relatedLinks'), 'heading'));
   await app.takeScreenshot('edit-link-error');
 });
 
@@ -86,11 +86,11 @@ test('fill a bare link', async ({ app, page }) => {
   await app.takeScreenshot('edit-chapters');
 
   const steps = Array.from({ length: 30 }, (_, index) => labels[index % 2]);
-  await app.pressControl(app.t('edit.addStep'));
+  await app.pressControl(app.t('saves.add.checklist'));
   await getStepField(app, 1).fill(steps.join('\n'));
   await expect(getStepField(app, 30)).toBeFocused();
 
-  await app.pressControl(app.t('attachments.add'));
+  await app.pressControl(app.t('saves.add.attachments'));
   await attachFiles(page, app, [
     ...readdirSync(COVER_DIRECTORY)
       .slice(0, 7)
@@ -107,7 +107,7 @@ test('fill a bare link', async ({ app, page }) => {
 
   await app.pressControl(app.t('common.done'));
   await app.getControl(app.t('common.edit')).waitFor();
-  await app.pressControl(app.t('detail.add.checklist'));
+  await app.pressControl(app.t('saves.add.checklist'));
   await expect(getStepField(app, 31)).toBeFocused();
   await expect(getStepField(app, 31)).toBeInViewport();
   await app.takeScreenshot('edit-new-step');

@@ -5,9 +5,9 @@ const SAVE_TITLE = 'Travis picking, slowed right down';
 test('topics', async ({ app }) => {
   await app.pressControl(app.t('topics.title'));
   await app.takeScreenshot('topics');
-  await app.pressControl(app.t('topics.actionsFor', { name: 'Cooking' }));
+  await app.pressControl(app.t('common.actionsFor', { name: 'Cooking' }));
   await app.takeScreenshot('topics-menu');
-  await app.pressControl(app.t('topics.rename'));
+  await app.pressControl(app.t('common.rename'));
   await app.fillField(app.t('common.name'), 'GUITAR');
   await app.getControl(app.t('common.name'), 'textbox').press('Enter');
   await app.takeScreenshot('topics-name-taken');
@@ -15,7 +15,7 @@ test('topics', async ({ app }) => {
   await app.pressControl(app.t('common.discard'));
   await app.pressControl('Guitar');
   await app.takeScreenshot('topic');
-  await app.pressControl(app.t('topics.actionsFor', { name: 'Guitar' }));
+  await app.pressControl(app.t('common.actionsFor', { name: 'Guitar' }));
   await app.pressControl(app.t('topics.delete'));
   await app.takeScreenshot('topic-delete');
 });
@@ -54,11 +54,11 @@ test('try lists', async ({ app }) => {
   await app.pressControl(app.t('common.cancel'));
   await app.pressControl(app.t('common.back'));
   await app.pressControl('Daily practice');
-  await app.pressControl(app.t('tryLists.pause'));
+  await app.pressControl(app.t('tryLists.transition.pause'));
   await app.takeScreenshot('try-list-paused');
-  await app.pressControl(app.t('tryLists.complete'));
+  await app.pressControl(app.t('tryLists.transition.complete'));
   await app.takeScreenshot('try-list-completed');
-  await app.pressControl(app.t('topics.actionsFor', { name: SAVE_TITLE }));
+  await app.pressControl(app.t('common.actionsFor', { name: SAVE_TITLE }));
   await app.takeScreenshot('try-list-entry-menu');
 });
 

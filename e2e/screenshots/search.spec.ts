@@ -1,7 +1,7 @@
 import { test } from '../support/appFixture';
 
 test('search', async ({ app, page }) => {
-  const fieldLabel = app.t('vault.search');
+  const fieldLabel = app.t('common.search');
   const submitQuery = async (query: string) => {
     await app.fillField(fieldLabel, query);
     await page.keyboard.press('Enter');

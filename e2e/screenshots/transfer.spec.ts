@@ -43,7 +43,7 @@ test('package and import', async ({ app, page }) => {
   await app.getControl(/^Travis picking/).click({ delay: 800 });
   await app.pressControl(app.t('selection.selectAll'));
   await app.pressControl(app.t('common.moreActions'));
-  await app.pressControl(app.t('selection.sharePackage'));
+  await app.pressControl(app.t('saves.sharePackage'));
   await app.takeScreenshot('package-review');
   const packageFile = await downloadFile(page, app, app.t('transfer.package.create'));
   await app.takeScreenshot('package-summary');

@@ -1,3 +1,6 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { TRANSLATIONS } from '@/i18n/createI18n';
 import { LANGUAGES } from '@/types/appState';
 import de from '@assets/locales/de.json';
@@ -14,6 +17,16 @@ const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;
 const PLACEHOLDER_PATTERN = /\{\{.+?\}\}|\$t\(.+?\)/g;
 /** Matches `vault.paste` in `$t(vault.paste)`. */
 const NESTED_KEY_PATTERN = /(?<=\$t\().+?(?=\))/g;
+/** Matches `App.tsx` and `limits.ts`. */
+const SOURCE_FILE_PATTERN = /\.tsx?$/;
+/** Matches `${purpose}` in a template literal, but not a call, which can hold a key. */
+const SUBSTITUTION_PATTERN = /\$\{[^{}()]+\}/g;
+/** Matches the content of `'vault.paste'`, and of `saves.purpose.*` between backticks. */
+const KEY_LITERAL_PATTERN = /(?<=['`])[\w*]+(?:\.[\w*]+)+(?=['`])/g;
+/** Matches `*.title`, but not `*.*`, which names no key in particular. */
+const WORD_CHARACTER_PATTERN = /\w/;
+
+const SOURCE_DIRECTORY = join(__dirname, '../../src');
 
 function listMessages(node: object, prefix = ''): { key: string; text: string }[] {
   return Object.entries(node).flatMap(([name, value]) =>
@@ -30,6 +43,26 @@ const listKeys = (node: object) =>
 const getBaseKey = (key: string) => key.replace(PLURAL_SUFFIX_PATTERN, '');
 const formatPlaceholders = (text: string) =>
   [...new Set(text.match(PLACEHOLDER_PATTERN))].sort().join();
+
+/** Returns a pattern for each key in the source. A substitution matches within one segment. */
+function listUsedKeyPatterns() {
+  return readdirSync(SOURCE_DIRECTORY, { recursive: true, encoding: 'utf8' })
+    .filter(path => SOURCE_FILE_PATTERN.test(path))
+    .map(path => readFileSync(join(SOURCE_DIRECTORY, path), 'utf8'))
+    .flatMap(source => source.replace(SUBSTITUTION_PATTERN, '*').match(KEY_LITERAL_PATTERN) ?? [])
+    .filter(literal => WORD_CHARACTER_PATTERN.test(literal))
+    .map(literal => new RegExp(`^${literal.replaceAll('.', '\\.').replaceAll('*', '\\w+')}$`));
+}
+
+test('every key is used by a source file', () => {
+  const usedKeyPatterns = listUsedKeyPatterns();
+
+  const unusedKeys = listKeys(TRANSLATIONS.en)
+    .map(getBaseKey)
+    .filter(key => !usedKeyPatterns.some(pattern => pattern.test(key)));
+
+  expect(unusedKeys).toEqual([]);
+});
 
 describe.each(LANGUAGES)('locale %s', language => {
   const messages = listMessages(TRANSLATIONS[language]);

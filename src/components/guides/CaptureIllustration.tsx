@@ -32,7 +32,7 @@ export const CaptureIllustration = (): ReactElement => {
             <IconTile icon="chatbubble" tone="muted" size={TARGET_ICON_SIZE} />
           </ShareTarget>
           <View className="rounded-card bg-primarySoft">
-            <ShareTarget label={t('guides.appName')}>
+            <ShareTarget label={t('common.appName')}>
               <AppLogo size={TARGET_ICON_SIZE} />
             </ShareTarget>
           </View>

@@ -49,7 +49,7 @@ export const TipCarousel = ({ exitLabel, finishLabel, onExit }: TipCarouselProps
       <View className="flex-row items-center gap-2 py-1.5 pl-4 pr-2">
         <AppLogo size={28} />
         <Typography variant="heading" numberOfLines={1} allowFontScaling={false} className="flex-1">
-          {t('guides.appName')}
+          {t('common.appName')}
         </Typography>
         <TextButton label={exitLabel} onPress={onExit} />
       </View>

@@ -45,7 +45,7 @@ export const SelectionSheets = ({
   const menuItems: MenuItem[] = [
     { label: t('selection.export'), icon: 'share', onPress: () => onChangeSheet('export') },
     {
-      label: t('selection.sharePackage'),
+      label: t('saves.sharePackage'),
       icon: 'cube',
       tone: 'violet',
       onPress: () => onChangeSheet('package'),

@@ -55,7 +55,7 @@ export const RenameDeleteMenu = ({
     });
 
   const items: MenuItem[] = [
-    { label: t('topics.rename'), icon: 'pencil', onPress: startRename },
+    { label: t('common.rename'), icon: 'pencil', onPress: startRename },
     ...extraItems,
     { label: t(`${namespace}.delete`), icon: 'trash', tone: 'danger', onPress: confirmDelete },
   ];
@@ -65,7 +65,7 @@ export const RenameDeleteMenu = ({
       <IconButton
         icon="ellipsis-horizontal"
         color={iconColor}
-        label={t('topics.actionsFor', { name })}
+        label={t('common.actionsFor', { name })}
         onPress={() => setOpenSheet('menu')}
       />
       {openSheet === 'menu' && <MenuSheet title={name} items={items} onClose={closeSheet} />}

@@ -5,7 +5,7 @@ import { calculateProgress } from '@/utils/tryLists/calculateProgress';
 
 export function formatDoneCount(t: TFunction, outcomeCounts: OutcomeCounts): string {
   const { doneCount, entryCount } = calculateProgress(outcomeCounts);
-  return entryCount === 0 ? t('topics.noSaves') : t('tryLists.progress', { doneCount, entryCount });
+  return entryCount === 0 ? t('saves.noSaves') : t('tryLists.progress', { doneCount, entryCount });
 }
 
 export function formatPercent(t: TFunction, outcomeCounts: OutcomeCounts): string {

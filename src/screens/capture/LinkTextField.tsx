@@ -34,8 +34,8 @@ export const LinkTextField = ({
     <TextField
       ref={inputRef}
       icon="link-outline"
-      label={t('capture.link')}
-      placeholder={t('capture.linkPlaceholder')}
+      label={t('saves.link')}
+      placeholder={t('saves.linkPlaceholder')}
       value={text}
       errorMessage={
         result?.kind === 'error' ? getSharedTextErrorMessage(t, result.reason) : undefined

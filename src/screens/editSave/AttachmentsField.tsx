@@ -54,7 +54,7 @@ export const AttachmentsField = ({
           <ListRow leading={<Spinner />} title={t('attachments.adding')} titleColor="textMuted" />
         ) : (
           <ActionRow
-            label={t('attachments.add')}
+            label={t('saves.add.attachments')}
             hint={t('attachments.sizeHint', { maxSize: formatFileSize(MAX_ATTACHMENT_BYTES) })}
             onPress={() => setIsMenuOpen(true)}
           />
@@ -62,7 +62,7 @@ export const AttachmentsField = ({
       </Card>
       {isMenuOpen && (
         <MenuSheet
-          title={t('attachments.add')}
+          title={t('saves.add.attachments')}
           items={SOURCE_OPTIONS.map(({ source, ...appearance }) => ({
             ...appearance,
             label: t(`attachments.source.${source}`),

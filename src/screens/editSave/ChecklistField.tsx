@@ -43,7 +43,10 @@ export const ChecklistField = (): ReactElement => {
         />
       )}
       footer={
-        <ActionRow label={t('edit.addStep')} onPress={() => insertSteps(stepOrder.length, [''])} />
+        <ActionRow
+          label={t('saves.add.checklist')}
+          onPress={() => insertSteps(stepOrder.length, [''])}
+        />
       }
     />
   );

@@ -61,7 +61,7 @@ export const MomentsField = (): ReactElement => {
           onRemove={() => remove(index)}
         />
       ))}
-      <ActionRow label={t('edit.addMoment')} onPress={addMoment} />
+      <ActionRow label={t('saves.add.moments')} onPress={addMoment} />
       <ActionRow
         icon="clipboard-outline"
         label={t('edit.pasteChapters')}

@@ -43,7 +43,7 @@ export const RelatedLinkRow = ({ index, onRemove }: RelatedLinkRowProps): ReactE
         <BaseTextInput
           ref={urlRef}
           label={t('edit.linkUrl')}
-          placeholder={t('capture.linkPlaceholder')}
+          placeholder={t('saves.linkPlaceholder')}
           value={urlField.value}
           onChangeText={urlField.onChange}
           onBlur={urlField.onBlur}

@@ -88,16 +88,16 @@ export const SaveEditor = ({ save, section, incomingSave }: SaveEditorProps): Re
         <FormSection title={t('saves.moments')} isInitial={section === 'moments'}>
           <MomentsField />
         </FormSection>
-        <FormSection title={t('edit.checklist')} isInitial={section === 'checklist'}>
+        <FormSection title={t('saves.checklist')} isInitial={section === 'checklist'}>
           <ChecklistField />
         </FormSection>
         <FormSection title={t('saves.note')} isInitial={section === 'note'}>
           <NoteField />
         </FormSection>
-        <FormSection title={t('detail.attachments')} isInitial={section === 'attachments'}>
+        <FormSection title={t('saves.attachments')} isInitial={section === 'attachments'}>
           <AttachmentsField picker={picker} isMenuInitiallyOpen={section === 'attachments'} />
         </FormSection>
-        <FormSection title={t('detail.relatedLinks')} isInitial={section === 'relatedLinks'}>
+        <FormSection title={t('saves.relatedLinks')} isInitial={section === 'relatedLinks'}>
           <RelatedLinksField />
         </FormSection>
         <Section title={t('saves.purposeTitle')}>

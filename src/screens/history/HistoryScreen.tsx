@@ -23,9 +23,7 @@ export const HistoryScreen = ({ navigation }: ScreenProps<'History'>): ReactElem
     <ScrollScreen>
       <ScreenHeader
         title={t('history.title')}
-        right={
-          hasEntries && <TextButton label={t('history.clear')} onPress={confirmClearHistory} />
-        }
+        right={hasEntries && <TextButton label={t('common.clear')} onPress={confirmClearHistory} />}
       />
       {historyQuery.isPending && <ListSkeleton className="pt-11" />}
       {historyQuery.isError && <ErrorState onRetry={historyQuery.refetch} />}

@@ -34,7 +34,7 @@ export const ContextSections = ({ save, onAdd }: ContextSectionsProps): ReactEle
 
   const buildAddAction = (section: EditSection): TextButtonProps => ({
     label: t('common.add'),
-    accessibilityLabel: t(`detail.add.${section}`),
+    accessibilityLabel: t(`saves.add.${section}`),
     onPress: () => onAdd(section),
   });
 
@@ -64,12 +64,12 @@ export const ContextSections = ({ save, onAdd }: ContextSectionsProps): ReactEle
         </Section>
       )}
       {save.attachments.length > 0 && (
-        <Section title={t('detail.attachments')} action={buildAddAction('attachments')}>
+        <Section title={t('saves.attachments')} action={buildAddAction('attachments')}>
           <AttachmentGrid attachments={save.attachments} onPress={openAttachment} />
         </Section>
       )}
       {save.relatedLinks.length > 0 && (
-        <Section title={t('detail.relatedLinks')} action={buildAddAction('relatedLinks')}>
+        <Section title={t('saves.relatedLinks')} action={buildAddAction('relatedLinks')}>
           <RelatedLinkList links={save.relatedLinks} />
         </Section>
       )}

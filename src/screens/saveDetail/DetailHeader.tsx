@@ -40,7 +40,7 @@ export const DetailHeader = ({ save }: { save: Save }): ReactElement => {
       <FavouriteButton save={save} />
       <IconButton
         icon="share-outline"
-        label={t('detail.sharePackage')}
+        label={t('saves.sharePackage')}
         onPress={() => setActiveSheet('package')}
       />
       <IconButton

@@ -31,7 +31,7 @@ export const DetailHeadline = ({ save }: { save: Save }): ReactElement => {
         <Banner
           tone="muted"
           icon="archive"
-          title={t('detail.archived')}
+          title={t('saves.archived')}
           action={{ label: t('saves.restore'), onPress: () => setArchived([save.id], false) }}
         />
       )}

@@ -34,7 +34,7 @@ export const EmptySectionChips = ({ save, onAdd }: EmptySectionChipsProps): Reac
         {emptySections.map(({ section, icon }) => (
           <Chip
             key={section}
-            label={t(`detail.add.${section}`)}
+            label={t(`saves.add.${section}`)}
             leading={<Icon name={icon} size={16} color="primary" />}
             onPress={() => onAdd(section)}
           />

@@ -15,7 +15,7 @@ export const LinkSection = ({ save }: { save: Save }): ReactElement => {
   const { shareLink } = useLinkActions();
 
   return (
-    <Section title={t('detail.link')}>
+    <Section title={t('saves.link')}>
       <Card>
         <ListRow
           title={t('detail.savedOn', { date: formatDate(save.createdAt) })}

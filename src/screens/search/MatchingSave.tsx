@@ -47,7 +47,7 @@ const ResultHeadline = ({ save, titleSegments }: SearchResult): ReactElement => 
             {getDisplayCreator(save)}
           </Typography>
           {titleSegments.some(segment => segment.isMatch) && <FieldCaption name="title" />}
-          {save.archived && <Badge tone="muted" icon="archive" label={t('detail.archived')} />}
+          {save.archived && <Badge tone="muted" icon="archive" label={t('saves.archived')} />}
         </View>
       </View>
     </View>

@@ -39,7 +39,7 @@ export const NoMatchesState = ({
       icon="search"
       tone="muted"
       title={t('common.noMatches')}
-      message={t(isFiltered ? 'search.noFilteredMatchesMessage' : 'search.noMatchesMessage')}
+      message={t(isFiltered ? 'search.noFilteredMatchesMessage' : 'common.noWordMatches')}
       action={isFiltered ? { label: t('filters.clear'), onPress: resetFilter } : undefined}
     />
   );

@@ -48,7 +48,7 @@ export const RecentSearches = ({ onSelect }: RecentSearchesProps): ReactElement 
     <Section
       title={t('search.recent')}
       action={{
-        label: t('search.clear'),
+        label: t('common.clear'),
         accessibilityLabel: t('search.clearRecent'),
         onPress: clearSearches,
       }}

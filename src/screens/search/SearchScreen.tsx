@@ -47,7 +47,7 @@ export const SearchScreen = (): ReactElement => {
           <SearchField
             ref={inputRef}
             autoFocus
-            label={t('vault.search')}
+            label={t('common.search')}
             placeholder={t('search.placeholder')}
             value={query}
             maxLength={MAX_QUERY_LENGTH}

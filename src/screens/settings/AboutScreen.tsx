@@ -31,7 +31,7 @@ export const AboutScreen = (): ReactElement => {
       <View className="items-center gap-0.5 py-4">
         <AppLogo size={80} />
         <Typography variant="title" role="heading" className="mt-2.5">
-          {t('guides.appName')}
+          {t('common.appName')}
         </Typography>
         <Typography color="textMuted" selectable>
           {t('settings.about.version', { version: Constants.expoConfig?.version })}

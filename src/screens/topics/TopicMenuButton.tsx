@@ -26,7 +26,7 @@ const RenameTopicSheet = ({ topic, onClose }: RenameTopicSheetProps): ReactEleme
       title={t('topics.renameTitle')}
       initialName={topic.name}
       maxLength={MAX_TOPIC_NAME_LENGTH}
-      submitLabel={t('topics.rename')}
+      submitLabel={t('common.rename')}
       validateName={validateName}
       onSubmit={name => renameTopic.mutate(name, { onSuccess: onClose })}
       onClose={onClose}

@@ -72,12 +72,12 @@ export const CandidateList = ({
         icon="search"
         tone="muted"
         title={t('common.noMatches')}
-        message={t('tryLists.noSaveMatches')}
+        message={t('common.noWordMatches')}
       />
     ) : (
       <EmptyState
         icon="bookmark"
-        title={t('topics.noSaves')}
+        title={t('saves.noSaves')}
         message={t('tryLists.emptyVaultMessage')}
       />
     );

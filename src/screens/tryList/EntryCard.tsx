@@ -81,7 +81,7 @@ const EntryCardContent = ({
               icon="ellipsis-horizontal"
               size={20}
               color="textMuted"
-              label={t('topics.actionsFor', { name: title })}
+              label={t('common.actionsFor', { name: title })}
               onPress={() => onOpenSheet({ kind: 'menu', entry })}
             />
           </View>

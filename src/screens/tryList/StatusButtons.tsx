@@ -35,7 +35,7 @@ export const StatusButtons = ({ tryList }: { tryList: TryList }): ReactElement =
         <ActionButton
           key={name}
           {...buttonProps}
-          label={t(`tryLists.${name}`)}
+          label={t(`tryLists.transition.${name}`)}
           onPress={() => changeStatus(nextStatus)}
           className="flex-1"
         />

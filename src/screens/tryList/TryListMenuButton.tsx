@@ -28,7 +28,7 @@ export const TryListMenuButton = ({ tryList, onDeleted }: TryListMenuButtonProps
           title={t('tryLists.renameTitle')}
           initialName={tryList.name}
           maxLength={MAX_TRY_LIST_NAME_LENGTH}
-          submitLabel={t('topics.rename')}
+          submitLabel={t('common.rename')}
           onSubmit={name => updateTryList.mutate({ name }, { onSuccess: onClose })}
           onClose={onClose}
         />

@@ -17,7 +17,7 @@ const SearchButton = (): ReactElement => {
 
   return (
     <Touchable
-      label={t('vault.search')}
+      label={t('common.search')}
       onPress={() => navigation.navigate('Search')}
       className="min-h-12 flex-row items-center gap-2 rounded-input border border-border bg-surface px-3.5"
     >
