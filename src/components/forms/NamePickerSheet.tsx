@@ -12,10 +12,10 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { ModalSheet } from '@/components/ui/ModalSheet';
+import { SearchField } from '@/components/ui/SearchField';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 import { SheetHeader } from '@/components/ui/SheetHeader';
 import { Spinner } from '@/components/ui/Spinner';
-import { SearchField } from '@/components/ui/SearchField';
 import { filterByName } from '@/utils/text/filterByName';
 
 interface NamedItem {

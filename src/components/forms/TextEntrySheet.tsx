@@ -1,6 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type TextInput, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import type { z } from 'zod';
 
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -29,6 +30,12 @@ const TextEntryForm = (props: TextEntryFormProps): ReactElement => {
   const { t } = useTranslation();
   const [text, setText] = useState(props.initialText);
   const [errorMessage, setErrorMessage] = useState<string>();
+  const inputRef = useRef<TextInput>(null);
+
+  useEffect(() => {
+    // The sheet moves up on `keyboardDidShow`, which Android omits if the keyboard never closed.
+    void KeyboardController.dismiss().then(() => inputRef.current?.focus());
+  }, []);
 
   const handleChange = (newText: string): void => {
     setText(newText);
@@ -50,9 +57,9 @@ const TextEntryForm = (props: TextEntryFormProps): ReactElement => {
         action={{ label: t('common.cancel'), onPress: props.onClose }}
       />
       <TextField
+        ref={inputRef}
         value={text}
         errorMessage={errorMessage}
-        autoFocus
         autoCapitalize="sentences"
         onChangeText={handleChange}
         onSubmitEditing={props.fieldProps.multiline ? undefined : handleSubmit}
@@ -67,13 +74,14 @@ const TextEntryForm = (props: TextEntryFormProps): ReactElement => {
 export const TextEntrySheet = (props: TextEntrySheetProps): ReactElement => {
   const confirmDiscard = useConfirmDiscard();
   const [hasChanges, setHasChanges] = useState(false);
+  const handleCancel = hasChanges ? () => confirmDiscard(props.onClose) : props.onClose;
 
   return (
-    <ModalSheet isDismissible={!hasChanges} onClose={props.onClose}>
+    <ModalSheet isDismissible={!hasChanges} onClose={props.onClose} onBlockedBack={handleCancel}>
       <TextEntryForm
         {...props}
         onTextChange={text => setHasChanges(text !== props.initialText)}
-        onClose={hasChanges ? () => confirmDiscard(props.onClose) : props.onClose}
+        onClose={handleCancel}
       />
     </ModalSheet>
   );

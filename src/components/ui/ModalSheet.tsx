@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,6 +26,8 @@ interface ModalSheetProps extends PropsWithChildren {
   isTall?: boolean;
   /** False blocks the swipe, the backdrop and the back button, while work cannot be cancelled. */
   isDismissible?: boolean;
+  /** Called for the back button and VoiceOver's escape gesture while `isDismissible` is false. */
+  onBlockedBack?: () => void;
 }
 
 /** A bottom sheet that is open for as long as it is mounted: `{isOpen && <ModalSheet />}`. */
@@ -33,19 +35,24 @@ export const ModalSheet = ({
   onClose,
   isTall = false,
   isDismissible = true,
+  onBlockedBack,
   children,
 }: ModalSheetProps): ReactElement => {
   const insets = useSafeAreaInsets();
-  const { isTopSheet } = useSheetRegistration(isDismissible ? onClose : undefined);
+  const portalKey = useId();
+  const handleBack = isDismissible ? onClose : onBlockedBack;
+  const { isTopSheet } = useSheetRegistration(handleBack);
   const padding = { paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + 12 };
 
   return (
     <Portal>
       <Animated.View
+        // The host sets no key, so a sheet would inherit the position of the one that it replaces.
+        key={portalKey}
         exiting={EXIT_ANIMATION}
         style={StyleSheet.absoluteFill}
         aria-hidden={!isTopSheet}
-        onAccessibilityEscape={isDismissible ? onClose : undefined}
+        onAccessibilityEscape={handleBack}
       >
         <BottomSheet
           // The default makes the whole sheet one element for VoiceOver.
