@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
+import { MaxFontScaleContext } from '@/context/MaxFontScaleContext';
 import { useTheme } from '@/context/ThemeContext';
 
 const WEIGHT_CLASSES = {
@@ -43,11 +44,13 @@ export const Typography = ({
   ...textProps
 }: TypographyProps): ReactElement => {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
 
   return (
     <Text
       className={clsx(VARIANTS[variant].className, WEIGHT_CLASSES[weight], className)}
       style={{ color: colors[color], ...(isTabular && TABULAR_STYLE) }}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
     />
   );
