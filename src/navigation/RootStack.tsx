@@ -3,6 +3,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAppState } from '@/hooks/app/useAppState';
 import { BrowserScreen } from '@/screens/browser/BrowserScreen';
@@ -37,6 +38,8 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
   headerShadowVisible: false,
   headerTitleAlign: 'center',
   headerTitleStyle: { fontFamily: 'Inter_600SemiBold', fontSize: 17 },
+  // By default iOS 26 goes back on a swipe from anywhere, which competes with paging and dragging.
+  fullScreenGestureEnabled: false,
 };
 
 const HEADERLESS_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
@@ -47,8 +50,15 @@ const FORM_OPTIONS: NativeStackNavigationOptions = {
   animationDuration: 250,
 };
 
+// iOS does not apply Reduce Motion to a custom transition.
+const REDUCED_MOTION_FORM_OPTIONS: NativeStackNavigationOptions = {
+  ...FORM_OPTIONS,
+  animation: 'fade',
+};
+
 export const RootStack = (): ReactElement => {
   const hasSeenOnboarding = useAppState(state => state.hasSeenOnboarding);
+  const formOptions = useReducedMotion() ? REDUCED_MOTION_FORM_OPTIONS : FORM_OPTIONS;
 
   return (
     <Stack.Navigator
@@ -72,7 +82,7 @@ export const RootStack = (): ReactElement => {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Faq" component={FaqScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
-      <Stack.Group screenOptions={FORM_OPTIONS}>
+      <Stack.Group screenOptions={formOptions}>
         <Stack.Screen name="AddSave" component={AddSaveScreen} />
         <Stack.Screen name="AddLinks" component={AddLinksScreen} />
         <Stack.Screen name="EditSave" component={EditSaveScreen} />
