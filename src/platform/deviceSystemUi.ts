@@ -2,9 +2,15 @@ import * as Haptics from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { Appearance } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import type { SystemUi } from './PlatformAdapters';
+
+/** `Confirm` and `Segment_Tick` would reject on the Android versions that lack them. */
+const ANDROID_HAPTICS = {
+  selection: Haptics.AndroidHaptics.Context_Click,
+  success: Haptics.AndroidHaptics.Virtual_Key,
+};
 
 export const deviceSystemUi: SystemUi = {
   getLanguageCodes: () => getLocales().flatMap(locale => locale.languageCode ?? []),
@@ -14,7 +20,9 @@ export const deviceSystemUi: SystemUi = {
   },
   hideSplashScreen: SplashScreen.hide,
   playHaptic(kind) {
-    if (kind === 'selection') void Haptics.selectionAsync();
+    // On Android the other two functions run the vibrator directly, for 50 ms or more.
+    if (Platform.OS === 'android') void Haptics.performAndroidHapticsAsync(ANDROID_HAPTICS[kind]);
+    else if (kind === 'selection') void Haptics.selectionAsync();
     else void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
   },
 };
