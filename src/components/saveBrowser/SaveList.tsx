@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { RecycledCell } from '@/components/lists/RecycledCell';
 import { BOTTOM_BAR_HEIGHT } from '@/components/ui/BottomBar';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { useAppState } from '@/hooks/app/useAppState';
@@ -82,6 +83,7 @@ export const SaveList = ({
 
   return (
     <FlashList
+      CellRendererComponent={RecycledCell}
       ref={listRef}
       data={items}
       renderItem={renderItem}

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { ReactElement, Ref } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { RecycledCell } from '@/components/lists/RecycledCell';
 import { SCREEN_MARGIN } from '@/constants/theme';
 
 /** A virtualised list that fills a screen, within its margins and above the bottom inset. */
@@ -12,6 +13,7 @@ export const ScreenList = <Item extends { id: string }>(
 
   return (
     <FlashList
+      CellRendererComponent={RecycledCell}
       keyExtractor={item => item.id}
       // With the default, an item that is inserted at index 0 stays above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}

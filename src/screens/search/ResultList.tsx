@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
+import { RecycledCell } from '@/components/lists/RecycledCell';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { Section } from '@/components/ui/Section';
@@ -79,6 +80,7 @@ export const ResultList = ({ query, filterStore }: ResultListProps): ReactElemen
 
   return (
     <FlashList
+      CellRendererComponent={RecycledCell}
       {...scrollProps}
       ref={listRef}
       data={results}
