@@ -28,7 +28,7 @@ test('multi-select', async ({ app }) => {
   await app.takeScreenshot('vault-select-cards');
   await app.pressControl(app.t('selection.end'));
   await app.pressControl(app.t('settings.title'));
-  await app.pressControl(app.t('settings.layout.compact'), 'radio');
+  await app.pressControl(app.t('settings.layouts.compact'), 'radio');
   await app.pressControl(app.t('common.back'));
   await app.takeScreenshot('vault-compact');
   await app.getControl('Travis picking, slowed right down').click({ delay: 800 });
