@@ -38,10 +38,22 @@ function buildTermScore(term: string, termIndex: number): string {
     ELSE 0 END`;
 }
 
-/** Returns every match, most relevant first. Of two equal matches, the one added later is first. */
+/** Returns the index rows that contain all of `terms`; with a negative `limit`, every one. */
+export async function listMatchRowIds(executor: SqlExecutor, terms: readonly string[], limit = -1): Promise<number[]> {
+  const [rowIdsJson = '[]'] = await selectValues<string>(
+    executor,
+    `SELECT json_group_array(rowid) AS value
+     FROM (SELECT rowid FROM saveSearch WHERE saveSearch MATCH ? LIMIT ?)`,
+    [buildMatchExpression(terms), limit]
+  );
+  return JSON.parse(rowIdsJson);
+}
+
+/** Filters `rowIds` and sorts them by relevance. Of two equal matches, the later save is first. */
 export async function rankMatches(
   executor: SqlExecutor,
-  { terms, filter }: SearchCriteria
+  { terms, filter }: SearchCriteria,
+  rowIds: readonly number[]
 ): Promise<RankedMatches> {
   const hidesArchived = filter.archived === 'exclude';
   const isHidden = hidesArchived ? 'archived' : 'false';
@@ -51,11 +63,14 @@ export async function rankMatches(
   const relevance = terms.map(buildTermScore).join(' + ');
   const [row] = await executor.selectAll<{ saveIdsJson: string; hiddenArchivedCount: number }>(
     `SELECT
-       json_group_array(id ORDER BY ${relevance} DESC, searchRowId DESC)
+       json_group_array(save.id ORDER BY ${relevance} DESC, searchRowId DESC)
          FILTER (WHERE NOT ${isHidden}) AS saveIdsJson,
        COUNT(*) FILTER (WHERE ${isHidden}) AS hiddenArchivedCount
-     ${FROM_MATCHES} AND ${condition.sql}`,
-    [...terms, buildMatchExpression(terms), ...condition.parameters]
+     FROM json_each(?) AS matched
+       CROSS JOIN save ON searchRowId = matched.value
+       CROSS JOIN saveSearch ON saveSearch.rowid = searchRowId
+     WHERE ${condition.sql}`,
+    [...terms, JSON.stringify(rowIds), ...condition.parameters]
   );
   const { saveIdsJson = '[]', hiddenArchivedCount = 0 } = row ?? {};
   return { saveIds: JSON.parse(saveIdsJson), hiddenArchivedCount };

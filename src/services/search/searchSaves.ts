@@ -3,6 +3,7 @@ import { getSaveSummaries } from '@/database/saveSummaryRepository';
 import { listSearchDocuments } from '@/database/searchDocumentRepository';
 import {
   countMatches,
+  listMatchRowIds,
   listTitleMatchSaveIds,
   rankMatches,
   type SearchCriteria,
@@ -42,14 +43,19 @@ async function findBestMatches(
   criteria: SearchCriteria,
   minCount: number
 ): Promise<MatchCounts & { saveIds: string[] }> {
+  let rowIds = await listMatchRowIds(transaction, criteria.terms, MAX_COUNTED_MATCHES + 1);
+
   // The first letters of a query match thousands of saves, which would be slow to score or count.
-  const titleMatchIds = await listTitleMatchSaveIds(transaction, criteria, minCount);
-  if (titleMatchIds.length === minCount) {
-    const matchCount = await countMatches(transaction, criteria, MAX_COUNTED_MATCHES + 1);
-    return { saveIds: titleMatchIds, matchCount, hiddenArchivedCount: 0 };
+  if (rowIds.length > MAX_COUNTED_MATCHES) {
+    const titleMatchIds = await listTitleMatchSaveIds(transaction, criteria, minCount);
+    if (titleMatchIds.length === minCount) {
+      const matchCount = await countMatches(transaction, criteria, MAX_COUNTED_MATCHES + 1);
+      return { saveIds: titleMatchIds, matchCount, hiddenArchivedCount: 0 };
+    }
+    rowIds = await listMatchRowIds(transaction, criteria.terms);
   }
 
-  const matches = await rankMatches(transaction, criteria);
+  const matches = await rankMatches(transaction, criteria, rowIds);
   return { ...matches, matchCount: matches.saveIds.length };
 }
 
