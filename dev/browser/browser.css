@@ -17,3 +17,9 @@ textarea {
 div:has(> div > h1[aria-level]) {
   padding-inline: 7px;
 }
+
+/* A phone keeps the layout of a covered screen. Without one, a list loses its scroll offset. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -11,7 +11,7 @@ async function getRowOffset(app: AppDriver, topicName: string) {
 
 async function dragFirstRowDown(app: AppDriver, page: Page) {
   await page.waitForTimeout(DRAG_DELAY_MS);
-  await app.getControl(app.t('edit.reorder.handle', { position: 1, total: 7 })).hover();
+  await app.getControl(app.t('common.reorder.handle', { position: 1, total: 7 })).hover();
   await page.mouse.down();
   await page.waitForTimeout(DRAG_DELAY_MS);
   await page.mouse.move(40, (await getRowOffset(app, 'Woodwork')) + 40, { steps: 40 });

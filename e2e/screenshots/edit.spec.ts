@@ -43,7 +43,7 @@ test('edit a save', async ({ app, page }) => {
 
   await scrollToTop(app.getControl(app.t('saves.checklist'), 'heading'));
   const getHandle = (position: number) =>
-    app.getControl(app.t('edit.reorder.handle', { position, total: 3 }));
+    app.getControl(app.t('common.reorder.handle', { position, total: 3 }));
   const target = (await getHandle(2).boundingBox())!;
   await getHandle(1).hover();
   await page.mouse.down();
@@ -115,7 +115,7 @@ test('fill a bare link', async ({ app, page }) => {
   await app.takeScreenshot('edit-long-lists');
 
   // Holding a step at the bottom edge scrolls the form.
-  await app.getControl(app.t('edit.reorder.handle', { position: 1, total: 31 })).hover();
+  await app.getControl(app.t('common.reorder.handle', { position: 1, total: 31 })).hover();
   await page.mouse.down();
   await page.mouse.move(40, page.viewportSize()!.height - 10, { steps: 120 });
   await expect(getStepField(app, 31)).toBeInViewport();

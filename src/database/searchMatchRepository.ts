@@ -39,7 +39,11 @@ function buildTermScore(term: string, termIndex: number): string {
 }
 
 /** Returns the index rows that contain all of `terms`; with a negative `limit`, every one. */
-export async function listMatchRowIds(executor: SqlExecutor, terms: readonly string[], limit = -1): Promise<number[]> {
+export async function listMatchRowIds(
+  executor: SqlExecutor,
+  terms: readonly string[],
+  limit = -1
+): Promise<number[]> {
   const [rowIdsJson = '[]'] = await selectValues<string>(
     executor,
     `SELECT json_group_array(rowid) AS value

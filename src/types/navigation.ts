@@ -19,7 +19,7 @@ export type RootStackParamList = {
   Onboarding: undefined;
   Vault: undefined;
   AddSave: CaptureParams;
-  AddLinks: CaptureParams;
+  AddLinks: CaptureParams & Partial<Pick<SaveAggregate, 'purpose'>>;
   SaveDetail: { saveId: string };
   EditSave: {
     saveId: string;

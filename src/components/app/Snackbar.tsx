@@ -18,6 +18,7 @@ const DURATION_WITH_ACTION_MS = 8_000;
 export const Snackbar = (): ReactElement | null => {
   const insets = useSafeAreaInsets();
   const { message, hideSnackbar } = useStore(useStores().snackbar);
+  const hasOpenSheet = useStore(useStores().sheet, state => state.openSheetIds.length > 0);
 
   useEffect(() => {
     if (!message) return undefined;
@@ -30,12 +31,16 @@ export const Snackbar = (): ReactElement | null => {
   if (!message) return null;
 
   const { text, icon = 'checkmark-circle-outline', action } = message;
-  const bottom = insets.bottom + BOTTOM_BAR_HEIGHT + 8;
+  // Clear of the main buttons, which are at the bottom of a screen but anywhere in a sheet.
+  const anchor = hasOpenSheet
+    ? { top: insets.top + 8 }
+    : { bottom: insets.bottom + BOTTOM_BAR_HEIGHT + 8 };
 
   return (
     <KeyboardStickyView
+      enabled={!hasOpenSheet}
       offset={{ opened: insets.bottom }}
-      style={{ position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN, bottom }}
+      style={{ position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN, ...anchor }}
     >
       <Animated.View entering={FadeIn.duration(150)}>
         <View

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { RecycledCell } from '@/components/lists/RecycledCell';
 import { BOTTOM_BAR_HEIGHT } from '@/components/ui/BottomBar';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { RecycledCell } from '@/components/ui/RecycledCell';
 import { useAppState } from '@/hooks/app/useAppState';
 import { useSavePages } from '@/hooks/saves/useSavePages';
 import type { FilterStore } from '@/store/filterStore';

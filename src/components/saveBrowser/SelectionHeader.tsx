@@ -35,7 +35,7 @@ export const SelectionHeader = ({
       <Typography
         variant="heading"
         role="heading"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         numberOfLines={1}
         className="shrink"
       >

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
 import type { SaveHeadline } from '@/types/save';
-import { getDisplayCreator } from '@/utils/links/getDisplayCreator';
+import { getDisplaySubtitle } from '@/utils/links/getDisplaySubtitle';
 
 import { SourceMark } from './SourceMark';
 
@@ -15,7 +15,7 @@ export const SaveByline = ({ save }: { save: SaveHeadline }): ReactElement => {
     <View className="shrink flex-row items-center gap-2">
       <SourceMark sourceKind={save.sourceKind} size={20} />
       <Typography variant="caption" color="textMuted" numberOfLines={1} className="shrink">
-        {getDisplayCreator(save)} · {t(`saves.contentType.${save.contentType}`)}
+        {getDisplaySubtitle(save)} · {t(`saves.contentType.${save.contentType}`)}
       </Typography>
     </View>
   );

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { IconCaption } from '@/components/ui/IconCaption';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Typography } from '@/components/ui/Typography';
-import { getDisplayCreator } from '@/utils/links/getDisplayCreator';
+import { getDisplaySubtitle } from '@/utils/links/getDisplaySubtitle';
 import { getDisplayTitle } from '@/utils/links/getDisplayTitle';
 
 import { PurposeBadge } from './PurposeBadge';
@@ -35,7 +35,7 @@ export const SaveRow = ({ trailing, ...itemProps }: SaveItemProps): ReactElement
               <IconCaption icon="play-circle-outline" text={String(save.momentCount)} />
             )}
             <Typography variant="caption" color="textMuted" numberOfLines={1} className="flex-1">
-              {getDisplayCreator(save)}
+              {getDisplaySubtitle(save)}
             </Typography>
           </View>
         </View>

@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { ReactElement, Ref } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RecycledCell } from '@/components/lists/RecycledCell';
+import { RecycledCell } from '@/components/ui/RecycledCell';
 import { SCREEN_MARGIN } from '@/constants/theme';
 
 /** A virtualised list that fills a screen, within its margins and above the bottom inset. */

@@ -1,22 +1,20 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { type PropsWithChildren, type ReactElement, useId } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeOut } from 'react-native-reanimated';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN } from '@/constants/theme';
 import { IsInSheetContext } from '@/context/IsInSheetContext';
 import { useSheetRegistration } from '@/hooks/app/useSheetRegistration';
 
-import {
-  InertSheetBackdrop,
-  SheetBackdrop,
-  SheetBackground,
-  SheetHandle,
-} from './SheetDecorations';
+import { SheetBackground, SheetHandle } from './SheetDecorations';
+import { Touchable } from './Touchable';
 
 const TALL_SNAP_POINTS = ['100%'];
+const BACKDROP_ANIMATION = FadeIn.duration(200);
 const EXIT_ANIMATION = FadeOut.duration(150);
 
 interface ModalSheetProps extends PropsWithChildren {
@@ -38,6 +36,7 @@ export const ModalSheet = ({
   onBlockedBack,
   children,
 }: ModalSheetProps): ReactElement => {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const portalKey = useId();
   const handleBack = isDismissible ? onClose : onBlockedBack;
@@ -54,6 +53,21 @@ export const ModalSheet = ({
         aria-hidden={!isTopSheet}
         onAccessibilityEscape={handleBack}
       >
+        {/* The library's backdrop does not report a tap that comes before the sheet has risen. */}
+        <Animated.View entering={BACKDROP_ANIMATION} style={StyleSheet.absoluteFill}>
+          <View className="flex-1 bg-black/55">
+            {isDismissible && (
+              <Touchable
+                label={t('common.closeSheet')}
+                accessibilityHint={t('common.closeSheetHint')}
+                onPress={() => onClose()}
+                // Otherwise VoiceOver taps the centre of the screen, which can be inside the sheet.
+                onAccessibilityTap={onClose}
+                className="flex-1"
+              />
+            )}
+          </View>
+        </Animated.View>
         <BottomSheet
           // The default makes the whole sheet one element for VoiceOver.
           accessible={false}
@@ -66,7 +80,6 @@ export const ModalSheet = ({
           topInset={insets.top + SCREEN_MARGIN}
           keyboardBehavior={isTall ? 'extend' : 'interactive'}
           keyboardBlurBehavior="restore"
-          backdropComponent={isDismissible ? SheetBackdrop : InertSheetBackdrop}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
         >

@@ -19,8 +19,8 @@ interface DragHandleProps {
 const DragHandle = ({ index, rowCount, onMove }: DragHandleProps): ReactElement => {
   const { t } = useTranslation();
   const actions = [
-    { name: 'moveUp', label: t('edit.reorder.moveUp'), toIndex: index - 1 },
-    { name: 'moveDown', label: t('edit.reorder.moveDown'), toIndex: index + 1 },
+    { name: 'moveUp', label: t('common.reorder.moveUp'), toIndex: index - 1 },
+    { name: 'moveDown', label: t('common.reorder.moveDown'), toIndex: index + 1 },
   ].filter(({ toIndex }) => toIndex >= 0 && toIndex < rowCount);
 
   return (
@@ -28,7 +28,7 @@ const DragHandle = ({ index, rowCount, onMove }: DragHandleProps): ReactElement 
       <View
         accessible
         role="button"
-        aria-label={t('edit.reorder.handle', { position: index + 1, total: rowCount })}
+        aria-label={t('common.reorder.handle', { position: index + 1, total: rowCount })}
         accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={({ nativeEvent }) => {
           const action = actions.find(({ name }) => name === nativeEvent.actionName);

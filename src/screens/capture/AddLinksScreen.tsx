@@ -32,11 +32,11 @@ export const AddLinksScreen = ({ route, navigation }: ScreenProps<'AddLinks'>): 
   const captureSaves = useCaptureSaves();
   const { recordCapture } = useStores().capture.getState();
   const previewLoader = usePreviewLoader();
-  const { text, topicIds = [] } = route.params;
+  const { text, purpose = null, topicIds = [] } = route.params;
   const { candidates, status, retry, toggleCandidate } = useLinkCandidates(text, previewLoader);
   const selectedCandidates = candidates.filter(candidate => candidate.isSelected);
   const form = useForm<Pick<SaveContextValues, 'purpose' | 'topicIds'>>({
-    defaultValues: { purpose: null, topicIds },
+    defaultValues: { purpose, topicIds },
   });
   const { allowExit } = useDiscardGuard(form.formState.isDirty);
   useIncomingShareHold(true);

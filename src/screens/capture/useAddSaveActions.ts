@@ -43,7 +43,8 @@ export function useAddSaveActions(inputs: AddSaveInputs): AddSaveActions {
   const openLinkList = (text: string): void => {
     // The list has no title or note field, so the discard guard asks before either is dropped.
     if (!dirtyFields.personalTitle && !dirtyFields.note) allowExit();
-    navigation.replace('AddLinks', { text, topicIds: form.getValues('topicIds') });
+    const { purpose, topicIds } = form.getValues();
+    navigation.replace('AddLinks', { text, purpose, topicIds });
   };
 
   const submitForm = (onValid: (save: SaveAggregate) => void): void => {

@@ -33,7 +33,7 @@ export const ViewerPager = ({
           disabled={index === 0}
           onPress={() => onIndexChange(index - 1)}
         />
-        <Typography weight="medium" isTabular aria-live="polite">
+        <Typography weight="medium" isTabular accessibilityLiveRegion="polite">
           {t('detail.viewer.position', { position: index + 1, imageCount })}
         </Typography>
         <IconButton

@@ -29,7 +29,8 @@ function countAttachmentsOrTopics({ kind, saves }: StagedImport): Partial<Conten
 export const ImportOverview = ({ fileName, stagedImport }: ImportOverviewProps): ReactElement => {
   const { t } = useTranslation();
   const { formatFileSize } = useFormatters();
-  const { kind, saves, duplicates, fileBytes, repeatedLinkCount } = stagedImport;
+  const { kind, saves, duplicates, fileBytes, repeatedLinkCount, unreadableDateCount } =
+    stagedImport;
   const contentCounts = useMemo(() => countAttachmentsOrTopics(stagedImport), [stagedImport]);
   const duplicateCount = duplicates.length;
   const newSaveCount = saves.length - duplicateCount;
@@ -56,6 +57,14 @@ export const ImportOverview = ({ fileName, stagedImport }: ImportOverviewProps):
           icon="git-merge"
           title={t('transfer.import.repeatedTitle', { count: repeatedLinkCount })}
           message={t('transfer.import.repeatedMessage')}
+        />
+      )}
+      {unreadableDateCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="calendar"
+          title={t('transfer.import.unreadableDateTitle', { count: unreadableDateCount })}
+          message={t('transfer.import.unreadableDateMessage')}
         />
       )}
     </View>

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
-import { RecycledCell } from '@/components/lists/RecycledCell';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
+import { RecycledCell } from '@/components/ui/RecycledCell';
 import { Section } from '@/components/ui/Section';
 import { TextButton } from '@/components/ui/TextButton';
 import { MAX_COUNTED_MATCHES } from '@/constants/limits';

@@ -11,8 +11,8 @@ import { moveItem } from '@/utils/collections/moveItem';
 import { TopicRow } from './TopicRow';
 
 const MOVE_DIRECTIONS = [
-  { labelKey: 'edit.reorder.moveUp', icon: 'arrow-up', offset: -1 },
-  { labelKey: 'edit.reorder.moveDown', icon: 'arrow-down', offset: 1 },
+  { labelKey: 'common.reorder.moveUp', icon: 'arrow-up', offset: -1 },
+  { labelKey: 'common.reorder.moveDown', icon: 'arrow-down', offset: 1 },
 ] as const;
 
 interface ReorderableTopicsProps {

@@ -1,6 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { SaveThumbnail } from '@/components/saves/SaveThumbnail';
 import { ScreenList } from '@/components/tryLists/ScreenList';
@@ -34,6 +36,7 @@ export const CandidateList = ({
 }: CandidateListProps): ReactElement => {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<SaveSummary>>(null);
+  const keyboardHeight = useKeyboardState(state => state.height);
   const pagesQuery = useSavePages(DEFAULT_SAVE_FILTER, 'newest');
   const searchQuery = useSaveSearch(query, DEFAULT_SAVE_FILTER);
   const isSearching = query.trim() !== '';
@@ -88,7 +91,7 @@ export const CandidateList = ({
       ref={listRef}
       data={saves}
       renderItem={renderItem}
-      ListFooterComponent={renderFooter()}
+      ListFooterComponent={<View style={{ paddingBottom: keyboardHeight }}>{renderFooter()}</View>}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       onEndReached={() => void activeQuery.fetchNextPage({ cancelRefetch: false })}

@@ -31,7 +31,7 @@ function formatByline(t: TFunction, save: ExportedSave): string {
     formatISO(save.createdAt, { representation: 'date' }),
     save.purpose && t(`saves.purpose.${save.purpose}`),
     save.favourite && t('saves.favourite'),
-    save.archived && t('exporting.archived'),
+    save.archived && t('saves.archived'),
   ];
   return escapeInline(parts.filter(Boolean).join(' · '));
 }
@@ -51,8 +51,8 @@ function formatSave(t: TFunction, save: ExportedSave): string {
     formatSection(t('saves.takeaway'), escapeParagraphs(save.takeaway)),
     formatSection(t('saves.note'), escapeParagraphs(save.note)),
     formatSection(t('saves.moments'), formatList(moments)),
-    formatSection(t('exporting.checklist'), formatList(checklistItems)),
-    formatSection(t('exporting.relatedLinks'), formatList(relatedLinks)),
+    formatSection(t('saves.checklist'), formatList(checklistItems)),
+    formatSection(t('saves.relatedLinks'), formatList(relatedLinks)),
   ];
   return blocks.filter(Boolean).join('\n\n');
 }

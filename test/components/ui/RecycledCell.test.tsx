@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { RecycledCell } from '@/components/lists/RecycledCell';
+import { RecycledCell } from '@/components/ui/RecycledCell';
 
 test('a late layout event skips the handler of the previous index', () => {
   const previousHandler = jest.fn();
