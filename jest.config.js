@@ -31,17 +31,19 @@ function createProject(platform, overrides) {
   };
 }
 
-// Tests that render (*.test.tsx) run under both platform presets; the others (*.test.ts) run once.
-const RENDER_TEST_OPTIONS = {
-  testMatch: ['<rootDir>/test/**/*.test.tsx'],
-  setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
-};
+const setupFilesAfterEnv = ['<rootDir>/test/setup.js'];
+
+// The acceptance checks, and the screens that behave differently on Android.
+const ANDROID_TESTS = ['<rootDir>/test/acceptance/*', '<rootDir>/test/screens/browser/*.test.tsx'];
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, a file's first test also transforms React Native.
+  testTimeout: 120_000,
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('ios', { displayName: 'logic', testMatch: ['<rootDir>/test/**/*.test.ts'] }),
-    createProject('ios', RENDER_TEST_OPTIONS),
-    createProject('android', RENDER_TEST_OPTIONS),
+    createProject('ios', { setupFilesAfterEnv, testMatch: ['<rootDir>/test/**/*.test.tsx'] }),
+    createProject('android', { setupFilesAfterEnv, testMatch: ANDROID_TESTS }),
   ],
 };

@@ -15,7 +15,7 @@ export async function renderApp(device: TestDevice) {
       expect(screen.queryAllByRole('progressbar').length).toBe(0);
     },
     // The first launch in a file also transforms the modules that React Native loads lazily.
-    { timeout: 50_000, interval: 10 }
+    { timeout: 100_000, interval: 10 }
   );
 }
 
