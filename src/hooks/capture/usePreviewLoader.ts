@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { MAX_CONCURRENT_PREVIEWS } from '@/constants/limits';
 import { useServices } from '@/context/ServicesContext';
@@ -19,6 +20,7 @@ export interface PreviewLoader {
 
 /** Loads previews, a few at a time. Closing the screen without saving aborts the requests. */
 export function usePreviewLoader(): PreviewLoader {
+  const { t } = useTranslation();
   const services = useServices();
   const queryClient = useQueryClient();
   const { addPendingPreview, removePendingPreview } = useStores().pendingPreview.getState();
@@ -42,7 +44,7 @@ export function usePreviewLoader(): PreviewLoader {
     async (_, save: SaveReference) => {
       try {
         const result = await queryClient.fetchQuery(buildQuery(save.url));
-        await storePreview(services, save.id, result);
+        await storePreview(services, save.id, result, t('saves.sharedMoment'));
         return result;
       } finally {
         removePendingPreview(save.id);

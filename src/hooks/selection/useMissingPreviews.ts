@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import { listSavesWithoutPreview } from '@/database/saveRepository';
 import { type LongTask, useLongTask } from '@/hooks/data/useLongTask';
@@ -15,5 +16,11 @@ export function useSavesWithoutPreview(
 }
 
 export function useFetchPreviews(): LongTask<readonly SaveReference[], PreviewBatchSummary> {
-  return useLongTask(fetchPreviews, { isAllowedWhenLocked: true });
+  const { t } = useTranslation();
+
+  return useLongTask(
+    (services, saves, reportProgress) =>
+      fetchPreviews(services, saves, t('saves.sharedMoment'), reportProgress),
+    { isAllowedWhenLocked: true }
+  );
 }

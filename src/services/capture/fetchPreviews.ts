@@ -18,6 +18,7 @@ export interface PreviewBatchSummary {
 export async function fetchPreviews(
   services: Services,
   saves: readonly SaveReference[],
+  momentLabel: string,
   reportProgress: ReportProgress
 ): Promise<PreviewBatchSummary> {
   const limitConcurrency = pLimit(MAX_CONCURRENT_PREVIEWS);
@@ -30,7 +31,7 @@ export async function fetchPreviews(
 
   async function fetchPreview(save: SaveReference): Promise<void> {
     const result = await loadPreview(services, save.url, abortController.signal);
-    await storePreview(services, save.id, result);
+    await storePreview(services, save.id, result, momentLabel);
     if (result.preview) summary.foundCount += 1;
     if (result.isOffline) summary.wasOffline = true;
     completedCount += 1;

@@ -8,12 +8,13 @@ import { getSharedSeconds } from '@/utils/saves/getSharedSeconds';
 
 /**
  * Adds `response` to a stored save. When a short link first resolves to a URL with a time, that time
- * becomes a moment without a label. Does nothing when the save was deleted during the request.
+ * becomes a moment with `momentLabel`. Does nothing when the save was deleted during the request.
  */
 export async function storePreview(
   { database, generateId }: Services,
   saveId: string,
-  response: PreviewResponse
+  response: PreviewResponse,
+  momentLabel: string
 ): Promise<void> {
   if (response.preview === null && response.resolvedUrl === null) return;
 
@@ -25,7 +26,7 @@ export async function storePreview(
     // A time that was known earlier has had its moment, which the user may have removed.
     const isTimeKnown = link.startSeconds !== null || storedSave.resolvedNormalizedUrl !== null;
     const seconds = isTimeKnown ? null : getSharedSeconds(link, response);
-    const save = addLinkMoment(storedSave, { seconds, label: '' }, generateId);
+    const save = addLinkMoment(storedSave, { seconds, label: momentLabel }, generateId);
     await writeSaveAggregates(transaction, [applyPreview(save, response)]);
   });
 }

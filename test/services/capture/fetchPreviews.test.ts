@@ -9,7 +9,7 @@ async function cancelAfterFirstPreview(saveCount) {
   for (const { url } of saves) {
     device.previewFetcher.setResponse(url, buildPreviewResponse({ title: 'Found' }));
   }
-  const result = fetchPreviews(device, saves, async ({ completedCount }) => {
+  const result = fetchPreviews(device, saves, 'Shared moment', async ({ completedCount }) => {
     if (completedCount > 0) throw new Error('Cancelled');
   });
   await expect(result).rejects.toThrow('Cancelled');

@@ -10,13 +10,15 @@ const RESPONSE = buildPreviewResponse({ title: 'Travis picking' }, TIMED_URL);
 async function listMomentsAfterPreview(fields: Parameters<typeof insertTestSave>[1]) {
   const device = await createTestDevice();
   const { id } = await insertTestSave(device, { url: SHORT_URL, ...fields });
-  await storePreview(device, id, RESPONSE);
+  await storePreview(device, id, RESPONSE, 'Shared moment');
   const [save] = await listStoredSaves(device);
   return save!.moments;
 }
 
 test('the time in the URL that a short link resolves to becomes a moment', async () => {
-  expect(await listMomentsAfterPreview({})).toMatchObject([{ seconds: 95, fromLink: true }]);
+  expect(await listMomentsAfterPreview({})).toMatchObject([
+    { seconds: 95, label: 'Shared moment', fromLink: true },
+  ]);
 });
 
 test('no moment is added at a second that has one', async () => {
@@ -35,7 +37,7 @@ test.each([
 test('a save that was deleted during the request stays deleted', async () => {
   const device = await createTestDevice();
 
-  await storePreview(device, 'deleted', RESPONSE);
+  await storePreview(device, 'deleted', RESPONSE, 'Shared moment');
 
   expect(await listStoredSaves(device)).toEqual([]);
 });
