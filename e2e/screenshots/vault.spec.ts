@@ -20,7 +20,32 @@ test('filters', async ({ app }) => {
 
 test('empty vault', async ({ app, page }) => {
   await page.evaluate(() => knackmark.resetToFreshInstall());
+  await app.pressControl(app.t('guides.skip'));
   await app.takeScreenshot('vault-empty');
+});
+
+test('loading and errors', async ({ app, page }) => {
+  await page.evaluate(async () => {
+    const connection = await knackmark.adapters.sqlDriver.openConnection();
+    const failLater = () =>
+      new Promise<never>((_, reject) => setTimeout(reject, 5_000, new Error('SQLITE_IOERR')));
+    knackmark.adapters.sqlDriver.openConnection = async () => ({
+      ...connection,
+      selectAll: (sql, parameters) =>
+        sql.includes('AS excerpt') ? failLater() : connection.selectAll(sql, parameters),
+    });
+    knackmark.restartApp();
+  });
+  await app.takeScreenshot('vault-loading');
+  await app.getControl(app.t('common.retry')).waitFor();
+  await app.takeScreenshot('vault-error');
+
+  await page.evaluate(() => {
+    knackmark.adapters.sqlDriver.openConnection = () =>
+      Promise.reject(new Error('SQLITE_CANTOPEN'));
+    knackmark.restartApp();
+  });
+  await app.takeScreenshot('startup-error');
 });
 
 test('multi-select', async ({ app }) => {

@@ -11,7 +11,7 @@ interface EmptyStateProps extends Omit<StatusPanelProps, 'children'> {
 }
 
 export const EmptyState = ({ action, ...panelProps }: EmptyStateProps): ReactElement => (
-  <View className="grow justify-center px-6 pb-16 pt-10">
+  <View className="grow justify-center px-6 pb-16 pt-3">
     <StatusPanel {...panelProps}>
       {action && <ActionButton {...action} variant="secondary" className="min-w-44 self-center" />}
     </StatusPanel>

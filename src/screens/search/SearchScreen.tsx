@@ -41,7 +41,7 @@ export const SearchScreen = (): ReactElement => {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top }}>
-      <View className="flex-row items-center pl-1 pr-4 pt-1">
+      <View className="flex-row items-center pl-1 pr-4 pt-2">
         <BackButton />
         <View className="flex-1">
           <SearchField

@@ -6,6 +6,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import type { Tone } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/app/useIsNarrowWindow';
 import { useStackNavigation } from '@/hooks/app/useStackNavigation';
 import type { IconName, UiAction } from '@/types/ui';
 import type { VaultCounts } from '@/types/vaultCounts';
@@ -16,24 +17,28 @@ interface ShortcutProps extends UiAction {
   tone: Tone;
 }
 
-const Shortcut = ({ label, caption, icon, tone, onPress }: ShortcutProps): ReactElement => (
-  <Touchable
-    label={label}
-    accessibilityHint={caption}
-    onPress={onPress}
-    className="min-h-[60px] flex-auto flex-row items-center gap-2.5 rounded-card border border-border bg-surface px-3 py-2"
-  >
-    <IconTile icon={icon} tone={tone} />
-    <View className="shrink">
-      <Typography weight="semibold" numberOfLines={1}>
-        {label}
-      </Typography>
-      <Typography variant="caption" color="textMuted" numberOfLines={1}>
-        {caption}
-      </Typography>
-    </View>
-  </Touchable>
-);
+const Shortcut = ({ label, caption, icon, tone, onPress }: ShortcutProps): ReactElement => {
+  const isNarrowWindow = useIsNarrowWindow();
+
+  return (
+    <Touchable
+      label={label}
+      accessibilityHint={caption}
+      onPress={onPress}
+      className="min-h-[60px] flex-auto flex-row items-center gap-2.5 rounded-card border border-border bg-surface px-3 py-2"
+    >
+      {!isNarrowWindow && <IconTile icon={icon} tone={tone} />}
+      <View className="shrink">
+        <Typography weight="semibold" numberOfLines={1}>
+          {label}
+        </Typography>
+        <Typography variant="caption" color="textMuted" numberOfLines={1}>
+          {caption}
+        </Typography>
+      </View>
+    </Touchable>
+  );
+};
 
 export const VaultShortcuts = ({ counts }: { counts: VaultCounts }): ReactElement | null => {
   const { t } = useTranslation();
@@ -41,7 +46,7 @@ export const VaultShortcuts = ({ counts }: { counts: VaultCounts }): ReactElemen
   if (counts.saveCount + counts.topicCount + counts.tryListCount === 0) return null;
 
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       <Shortcut
         label={t('topics.title')}
         caption={t('topics.count', { count: counts.topicCount })}
