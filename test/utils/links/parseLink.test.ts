@@ -26,6 +26,8 @@ test.each([
 
 test.each([
   ['https://youtu.be/abc?t=95', 95],
+  ['https://youtu.be/abc&t=30', 30],
+  ['https://www.youtube.com/watch?v=abc?t=30', 30],
   ['https://www.youtube.com/watch?v=abc#t=1m30s', 90],
   ['https://www.youtube.com/embed/abc?start=90', 90],
   ['https://open.spotify.com/episode/abc#t=1:02:03', 3723],
