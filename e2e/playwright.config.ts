@@ -27,7 +27,7 @@ export default defineConfig({
   outputDir: '../test-results',
   fullyParallel: true,
   // The first page load waits for Metro to build the bundle.
-  timeout: 240_000,
+  timeout: 360_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
   webServer: {

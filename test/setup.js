@@ -26,7 +26,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // Reorderable rows observe their scroll view by its native tag, which Jest's mock lacks.
 ScrollView.prototype.getScrollableNode.mockReturnValue(1);
 
-configure({ asyncUtilTimeout: 10_000 });
+// With an empty cache, a screen's first render also transforms the modules that it loads lazily.
+configure({ asyncUtilTimeout: 30_000 });
 
 // Queries, lists and animations update from timers, as on a phone, and tests wait for the result
 // with findBy queries. React must therefore not require act() around every update.

@@ -55,7 +55,7 @@ export const test = baseTest.extend<{ app: AppDriver }>({
 
     const app = createAppDriver(page, locale ?? 'en', testInfo.project.name);
     await page.goto('/');
-    await app.getControl(app.t('vault.paste')).waitFor({ timeout: 120_000 });
+    await app.getControl(app.t('vault.paste')).waitFor({ timeout: 240_000 });
     await runTest(app);
 
     expect(messages.filter(message => !THIRD_PARTY_MESSAGE_PATTERN.test(message))).toEqual([]);
