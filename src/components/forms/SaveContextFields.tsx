@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PurposeChips } from '@/components/saves/PurposeChips';
 import { TopicPicker } from '@/components/topics/TopicPicker';
+import { Section } from '@/components/ui/Section';
 import type { SaveContextValues } from '@/utils/forms/saveContextSchema';
 
 import { FormTextField } from './FormTextField';
@@ -44,7 +45,7 @@ export const NoteField = ({ autoFocus }: { autoFocus?: boolean }): ReactElement 
   );
 };
 
-export const PurposeField = (): ReactElement => {
+const PurposeField = (): ReactElement => {
   const { field } = useController<SaveContextValues, 'purpose'>({ name: 'purpose' });
 
   return (
@@ -55,8 +56,28 @@ export const PurposeField = (): ReactElement => {
   );
 };
 
-export const TopicsField = (): ReactElement => {
+const TopicsField = (): ReactElement => {
   const { field } = useController<SaveContextValues, 'topicIds'>({ name: 'topicIds' });
 
   return <TopicPicker selectedTopicIds={field.value} onChange={field.onChange} />;
+};
+
+/** `isBatch` words the titles for a form that applies to several links. */
+export const PurposeAndTopicsSections = ({
+  isBatch = false,
+}: {
+  isBatch?: boolean;
+}): ReactElement => {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <Section title={t(isBatch ? 'capture.purposeForAll' : 'saves.purposeTitle')}>
+        <PurposeField />
+      </Section>
+      <Section title={t(isBatch ? 'capture.topicsForAll' : 'topics.title')}>
+        <TopicsField />
+      </Section>
+    </>
+  );
 };

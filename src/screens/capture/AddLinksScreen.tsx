@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { PurposeField, TopicsField } from '@/components/forms/SaveContextFields';
+import { PurposeAndTopicsSections } from '@/components/forms/SaveContextFields';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { BackButton } from '@/components/ui/BackButton';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -10,7 +10,6 @@ import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import { Section } from '@/components/ui/Section';
 import { useServices } from '@/context/ServicesContext';
 import { useStores } from '@/context/StoresContext';
 import { useDiscardGuard } from '@/hooks/app/useDiscardGuard';
@@ -93,12 +92,7 @@ export const AddLinksScreen = ({ route, navigation }: ScreenProps<'AddLinks'>): 
             ))}
           </RowGroup>
         )}
-        <Section title={t('capture.purposeForAll')}>
-          <PurposeField />
-        </Section>
-        <Section title={t('capture.topicsForAll')}>
-          <TopicsField />
-        </Section>
+        <PurposeAndTopicsSections isBatch />
       </ScrollScreen>
     </FormProvider>
   );

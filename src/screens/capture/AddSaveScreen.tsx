@@ -6,8 +6,7 @@ import { View } from 'react-native';
 import {
   NoteField,
   PersonalTitleField,
-  PurposeField,
-  TopicsField,
+  PurposeAndTopicsSections,
 } from '@/components/forms/SaveContextFields';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { BackButton } from '@/components/ui/BackButton';
@@ -73,12 +72,7 @@ export const AddSaveScreen = ({ route: { params } }: ScreenProps<'AddSave'>): Re
             />
           )}
         </View>
-        <Section title={t('saves.purposeTitle')}>
-          <PurposeField />
-        </Section>
-        <Section title={t('topics.title')}>
-          <TopicsField />
-        </Section>
+        <PurposeAndTopicsSections />
         <Section title={t('capture.inYourWords')}>
           <View className="gap-2">
             <PersonalTitleField />

@@ -7,8 +7,7 @@ import { FormTextField } from '@/components/forms/FormTextField';
 import {
   NoteField,
   PersonalTitleField,
-  PurposeField,
-  TopicsField,
+  PurposeAndTopicsSections,
 } from '@/components/forms/SaveContextFields';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Section } from '@/components/ui/Section';
@@ -100,12 +99,7 @@ export const SaveEditor = ({ save, section, incomingSave }: SaveEditorProps): Re
         <FormSection title={t('saves.relatedLinks')} isInitial={section === 'relatedLinks'}>
           <RelatedLinksField />
         </FormSection>
-        <Section title={t('saves.purposeTitle')}>
-          <PurposeField />
-        </Section>
-        <Section title={t('topics.title')}>
-          <TopicsField />
-        </Section>
+        <PurposeAndTopicsSections />
         <Section title={t('filters.criterion.type')}>
           <ContentTypeField storedType={save.contentType} />
         </Section>
